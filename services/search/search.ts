@@ -1,0 +1,41 @@
+import type { Row } from '../table/table';
+import { foldCase } from '../text/foldCase';
+import { startOf } from '../text/visible';
+
+/** Joins cells so that no match spans two. A search field cannot hold a line break. */
+const BETWEEN_CELLS = '\n';
+
+/** A search over every cell that ignores case and returns row indexes. It folds the rows once, when first used. */
+export function searcher(rows: readonly Row[]): (query: string) => number[] {
+  let folded: string[] | undefined;
+  return (query) => {
+    folded ??= rows.map((row) => foldCase(row.join(BETWEEN_CELLS)));
+    const wanted = foldCase(query);
+    const found: number[] = [];
+    folded.forEach((row, index) => row.includes(wanted) && found.push(index));
+    return found;
+  };
+}
+
+const LEAD_IN = 8;
+
+/**
+ * A cell cut at its matches, which are the pieces at odd indexes. Where the first match lies past
+ * `room` characters, the text starts just before it, so that it shows.
+ */
+export function splitAtMatches(cell: string, query: string, room: number): string[] {
+  const folded = foldCase(cell);
+  const wanted = foldCase(query);
+  let match = wanted === '' ? -1 : folded.indexOf(wanted);
+  const start = match > LEAD_IN && match + wanted.length > room ? startOf(cell, match - LEAD_IN).length : 0;
+  const pieces: string[] = [];
+  let from = start;
+  while (match >= 0 && match < start + room * 2) {
+    pieces.push(cell.substring(from, match), cell.substring(match, match + wanted.length));
+    from = match + wanted.length;
+    match = folded.indexOf(wanted, from);
+  }
+  pieces.push(cell.substring(from));
+  if (start > 0) pieces[0] = `…${pieces[0]}`;
+  return pieces;
+}

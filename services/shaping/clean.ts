@@ -1,0 +1,32 @@
+import { cleanColumn, type Cleaning } from '../cleaning/cleaning';
+import { DATE_ORDER_NAMES } from '../cleaning/dates';
+import type { Separator } from '../decimal/grammar';
+import { columnCells, type Row } from '../table/table';
+import { quoted } from '../text/phrases';
+
+export type CleaningStep = Cleaning & { readonly col: number };
+
+export function cleanRows(rows: readonly Row[], steps: readonly CleaningStep[], separator: Separator): readonly Row[] {
+  if (steps.length === 0) return rows;
+  const copies = rows.map((row) => row.slice());
+  for (const step of steps) {
+    cleanColumn(columnCells(copies, step.col), step, separator).cells.forEach((cell, row) => {
+      copies[row][step.col] = cell;
+    });
+  }
+  return copies;
+}
+
+/** The steps with "Clean numbers" on each of the columns. A column has one cleaning step at most. */
+export function withCleanNumbers(steps: readonly CleaningStep[], columns: readonly number[]): CleaningStep[] {
+  return [
+    ...steps.filter((step) => !columns.includes(step.col)),
+    ...columns.map((col): CleaningStep => ({ kind: 'numbers', col })),
+  ];
+}
+
+export function describeCleaning(step: CleaningStep, headers: Row): string {
+  const column = quoted(headers[step.col]);
+  if (step.kind === 'numbers') return `Clean the numbers in ${column}.`;
+  return `Rewrite the dates in ${column}${step.order ? ` from ${DATE_ORDER_NAMES[step.order]}` : ''} to YYYY-MM-DD.`;
+}

@@ -1,0 +1,41 @@
+import { tooLongRefusal } from '../statistics/numbers';
+import type { Row, Table } from '../table/table';
+import { cleanRows } from './clean';
+import { pickColumns } from './columns';
+import { dedupeRows } from './dedupe';
+import { filterRows } from './filter';
+import type { Plan } from './plan';
+import { sortRows } from './sort';
+import { totalRows } from './totals';
+
+export interface Shaped {
+  readonly table: Table;
+  /** Source rows that reached the result, or its totals, and those that did not. */
+  readonly kept: number;
+  readonly dropped: number;
+}
+
+/** Runs every plan, a draft's or a recipe's. It only reads the source. */
+export function runPlan(source: Table, plan: Plan): Shaped | { refusal: string } {
+  const { columns, totals } = plan;
+  const separator = plan.decimalSep ?? '.';
+  const cleaned = cleanRows(source.rows, plan.cleaning, separator);
+  const sorted = sortRows(filterRows(cleaned, plan.filter, separator), plan.sort, separator);
+  const rows = plan.dedupe ? dedupeRows(sorted, columns) : sorted;
+  const counts = { kept: rows.length, dropped: source.rows.length - rows.length };
+  if (!totals) return { table: pickColumns({ headers: source.headers, rows }, columns), ...counts };
+
+  const { of } = totals;
+  const kept = new Set<Row>(rows);
+  const refusal =
+    of !== null &&
+    tooLongRefusal(
+      cleaned.map((row) => (kept.has(row) ? row[of] : '')),
+      separator,
+    );
+  if (refusal) return { refusal };
+  const headers = source.headers.map(
+    (header, index) => columns.find(({ sourceIndex }) => sourceIndex === index)?.outName ?? header,
+  );
+  return { table: totalRows({ headers, rows }, totals, separator), ...counts };
+}
