@@ -1,6 +1,7 @@
 import type { IncomingFile } from '../device/device';
+import { unheeded } from '../device/failure';
 import { MAX_BYTES } from '../table/limits';
-import type { Fault } from './fault';
+import { describeFault, type Fault } from './fault';
 
 /** Text that is within the size limit, with its size in UTF-8. */
 export interface CsvText {
@@ -29,4 +30,22 @@ export async function takeFile(file: Pick<IncomingFile, 'size' | 'read'>): Promi
   if (file.size !== null && file.size > MAX_BYTES) return { fault: { kind: 'too-large', bytes: file.size } };
   const bytes = await file.read(MAX_BYTES + 1);
   return bytes.length > MAX_BYTES ? { fault: { kind: 'too-large', bytes: null } } : decodeBytes(bytes);
+}
+
+/** A file's text, or the sentence that says why there is none. */
+export type LoadedFile = { name: string } & (CsvText | { error: string });
+
+export async function loadFile(file: IncomingFile): Promise<LoadedFile> {
+  const { name } = file;
+  try {
+    const intake = await takeFile(file);
+    return 'fault' in intake ? { name, error: describeFault(intake.fault) } : { name, ...intake };
+  } catch {
+    return {
+      name,
+      error: 'Could not read this file. If it is in a cloud folder, download it first, then choose it again.',
+    };
+  } finally {
+    unheeded(file.release());
+  }
 }

@@ -16,9 +16,10 @@ export async function explained<Value>(call: Promise<Value>, message: string): P
   }
 }
 
-export function withTimeout<Value>(call: Promise<Value>, milliseconds: number): Promise<Value> {
+/** The call's result, or null if it takes longer. */
+export function within<Value>(milliseconds: number, call: Promise<Value>): Promise<Value | null> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The phone did not answer in time.')), milliseconds);
+    const timer = setTimeout(() => resolve(null), milliseconds);
     call.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

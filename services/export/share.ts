@@ -1,6 +1,6 @@
 import { writeCsv, type WriteOptions } from '../csv/write';
 import type { Device, MimeType } from '../device/device';
-import { explained, withTimeout } from '../device/failure';
+import { explained, within } from '../device/failure';
 import { reportHtml } from '../report/reportHtml';
 import type { Report } from '../store/records';
 import type { Table } from '../table/table';
@@ -8,9 +8,12 @@ import { safeFileName } from '../text/fileName';
 
 const PRINT_TIMEOUT_MS = 20_000;
 
+/** iOS may never report that its sheet has closed. One that has not failed by now is open. */
+const SHEET_OPEN_MS = 3_000;
+
 async function share({ files }: Pick<Device, 'files'>, created: Promise<string>, mimeType: MimeType): Promise<void> {
   const uri = await explained(created, 'Could not create file');
-  await explained(files.share(uri, mimeType), 'Could not open the share sheet');
+  await explained(within(SHEET_OPEN_MS, files.share(uri, mimeType)), 'Could not open the share sheet');
 }
 
 export function shareCsv(
@@ -25,5 +28,8 @@ export function shareCsv(
 
 export function sharePdf(device: Pick<Device, 'files' | 'pdf'>, report: Report): Promise<void> {
   const rendered = device.pdf.render(reportHtml(report, device.pdf.cssMargins), safeFileName(report.title, 'pdf'));
-  return share(device, withTimeout(rendered, PRINT_TIMEOUT_MS), 'application/pdf');
+  const created = within(PRINT_TIMEOUT_MS, rendered).then(
+    (uri) => uri ?? Promise.reject(new Error('Printing took too long.')),
+  );
+  return share(device, created, 'application/pdf');
 }

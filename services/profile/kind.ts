@@ -1,6 +1,7 @@
 import { readAmount } from '../cleaning/amount';
 import { monthNumber } from '../cleaning/months';
 import { isCurrency } from '../cleaning/units';
+import type { Mode } from '../decimal/grammar';
 import { isMissing } from '../text/missing';
 
 /** What a cell looks like. A `measure` is a number with a unit other than money or percent. */
@@ -46,18 +47,29 @@ export function prevailingKind(kinds: readonly Kind[]): Kind {
 
 const SAMPLE_SIZE = 25;
 
+/** The kinds of some of the column's values. */
+function sampleKinds(cells: readonly string[]): Kind[] {
+  const kinds = sampleOf(cells, SAMPLE_SIZE)
+    .map(cellKind)
+    .filter((kind) => kind !== 'missing');
+  if (kinds.length * 2 > SAMPLE_SIZE || cells.length <= SAMPLE_SIZE) return kinds;
+  return sampleOf(
+    cells.filter((cell) => cell !== '' && !isMissing(cell)),
+    SAMPLE_SIZE,
+  ).map(cellKind);
+}
+
 export function columnKind(cells: readonly string[]): Kind {
-  const filled = cells.filter((cell) => cell !== '');
-  const kind = prevailingKind(sampleOf(filled, SAMPLE_SIZE).map(cellKind));
-  if (kind !== 'missing') return kind;
-  return prevailingKind(
-    sampleOf(
-      filled.filter((cell) => !isMissing(cell)),
-      SAMPLE_SIZE,
-    ).map(cellKind),
-  );
+  return prevailingKind(sampleKinds(cells));
 }
 
 export function isNumeric(kind: Kind): boolean {
   return kind === 'number' || kind === 'measure';
+}
+
+/** Decimal where most values are numbers, Text where hardly any is. In between, the user must choose. */
+export function provenMode(cells: readonly string[]): Mode | null {
+  if (isNumeric(columnKind(cells))) return 'decimal';
+  const kinds = sampleKinds(cells);
+  return kinds.filter((kind) => kind === 'number').length * 5 > kinds.length ? null : 'text';
 }

@@ -2,20 +2,18 @@ import { histogramGeometry } from '../chart/histogram';
 import { valueBars } from '../chart/topValues';
 import type { Report } from '../store/records';
 import { capitalised, countOf } from '../text/phrases';
-import { clip, markEdges, visibleBlock } from '../text/visible';
+import { LONGEST_BLOCK, valueBlock } from '../text/visible';
 import { COUNTS, headlineFacts, methodNote, rangeFacts, sampleHeading, settingFacts, type Fact } from './facts';
 import { html, type Markup } from './markup';
 import { PAGE, PAGE_STYLE } from './page';
 
-/** Long enough for the longest exact figure. One cell may be 256 KiB, which would print as a hundred pages. */
-const LONGEST_VALUE = 2100;
 const CHART = { width: 680, fontSize: 11 };
 
 function value(text: string): Markup {
   if (text === '') return html`<i class="quiet">empty</i>`;
   const cut =
-    text.length > LONGEST_VALUE && html`<i class="quiet">The start of ${countOf(text.length, 'character')}</i>`;
-  return html`<div class="value" dir="auto">${markEdges(visibleBlock(clip(text, LONGEST_VALUE)))}</div>${cut}`;
+    text.length > LONGEST_BLOCK && html`<i class="quiet">The start of ${countOf(text.length, 'character')}</i>`;
+  return html`<div class="value" dir="auto">${valueBlock(text)}</div>${cut}`;
 }
 
 function factTable(facts: readonly Fact[]): Markup {

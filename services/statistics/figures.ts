@@ -2,7 +2,7 @@ import { cleanColumn } from '../cleaning/cleaning';
 import { meanOf, sumOf } from '../decimal/arithmetic';
 import type { Mode, Separator } from '../decimal/grammar';
 import { diagnose, type Diagnosis } from '../profile/diagnosis';
-import { readingNote, separatorEvidence } from '../profile/separator';
+import { readingNote, separatorEvidence, type SeparatorEvidence } from '../profile/separator';
 import { countOf, formatCount, listOf, quoted } from '../text/phrases';
 import { readNumbers, tooLongRefusal } from './numbers';
 import { spreadOf, type Spread } from './spread';
@@ -56,6 +56,7 @@ function sumWhenCleaned(cells: readonly string[], separator: Separator): Analysi
 export function analyseColumn(
   typed: readonly string[],
   { mode, separator, clean }: ColumnReading,
+  evidence: SeparatorEvidence = separatorEvidence(mode === 'decimal' ? typed : []),
 ): Analysis | { refusal: string } {
   const decimal = mode === 'decimal';
   const { cells, changed } =
@@ -65,7 +66,6 @@ export function analyseColumn(
 
   const { summary, numbers } = summarise(cells, mode, separator);
   const { values, invalidRows } = numbers;
-  const evidence = separatorEvidence(decimal ? typed : []);
   const diagnosis = invalidRows.length > 0 ? diagnose(cells, separator, evidence) : null;
   const sum = values.length > 0 ? sumOf(values) : NO_FIGURE;
   const notes = [

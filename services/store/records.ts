@@ -96,3 +96,7 @@ export function summaryOf({
 }: Source): SourceSummary {
   return { id, createdAt, name, origin, rowCount, colCount, byteCount, headers };
 }
+
+export function nameOf(entry: Listed<RecordKind>): string {
+  return 'title' in entry ? entry.title : (entry.name ?? 'Unreadable record');
+}

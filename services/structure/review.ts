@@ -22,6 +22,10 @@ export interface Review {
   readonly notes: readonly string[];
   /** The table as it would be saved. Its rows may be ragged while `blocker` is set, and a fault leaves none. */
   readonly table: Table;
+  readonly rowCount: number;
+  readonly colCount: number;
+  /** How many questions, problems and faults are still open. */
+  readonly unresolved: number;
   /** Why the table cannot be accepted yet. */
   readonly blocker: string | null;
 }
@@ -81,8 +85,10 @@ export function reviewDocument(document: CsvDocument, answers: Answers, repairs:
   // Under the wrong delimiter every line looks odd, and questions about them would mislead.
   const suggestions = delimiterHint ? [] : suggest(document, answers);
   const layout = findLayout(document, options);
-  const fault = findFault(document, options, layout);
+  const fault = refusal(document) ?? findFault(document, options, layout);
   const problems = fault ? [] : findProblems(document, layout);
+  const openQuestions = suggestions.filter((suggestion) => verdictOn(suggestion, answers) === 'open').length;
+  const openProblems = problems.filter(({ repair }) => repair === null || !repairs[repair]);
   return {
     options,
     delimiterHint,
@@ -91,10 +97,9 @@ export function reviewDocument(document: CsvDocument, answers: Answers, repairs:
     problems,
     notes: findNotes(document, options, layout),
     table: fault ? { headers: [], rows: [] } : buildTable(layout, repairs),
-    blocker: findBlocker(
-      suggestions.filter((suggestion) => verdictOn(suggestion, answers) === 'open').length,
-      fault,
-      problems.filter(({ repair }) => repair === null || !repairs[repair]),
-    ),
+    rowCount: layout.body.length,
+    colCount: layout.width,
+    unresolved: openQuestions + openProblems.length + (fault ? 1 : 0),
+    blocker: findBlocker(openQuestions, fault, openProblems),
   };
 }

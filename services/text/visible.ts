@@ -44,3 +44,11 @@ export function cellExcerpt(text: string, length: number): string {
 export function visibleBlock(text: string): string {
   return text.replace(HIDDEN, (mark) => (LINE_BREAK.test(mark) ? '\n' : picture(mark)));
 }
+
+/** Long enough for the longest exact figure. One cell may hold 256 KiB, which would fill a hundred pages. */
+export const LONGEST_BLOCK = 2100;
+
+/** A value in a report or a list, on as many lines as it needs. */
+export function valueBlock(text: string, length: number = LONGEST_BLOCK): string {
+  return markEdges(visibleBlock(clip(text, length)));
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Animated, View } from 'react-native';
+import { themedStyles } from '../../theme/theme';
+import type { GridColumn, GridLayout } from './gridLayout';
+
+export interface LineFrame {
+  layout: GridLayout;
+  /** The columns near the viewport. The others are not rendered. */
+  visible: readonly GridColumn[];
+  /** The scroll offset while the first column is pinned. */
+  pin: Animated.Value | null;
+}
+
+interface Props {
+  frame: LineFrame;
+  number: ReactElement;
+  cell(column: GridColumn): ReactElement;
+  /** Hides the cells that scroll under a pinned column. */
+  ground: string;
+}
+
+/** Places the row number and the cells of the head or of one row. */
+export function GridLine({ frame: { layout, visible, pin }, number, cell, ground }: Props): ReactElement {
+  const styles = useStyles();
+  const scrolling = pin ? visible.filter(({ index }) => index > 0) : visible;
+  const skipped = (scrolling[0]?.left ?? 0) - layout.numberWidth - (pin ? layout.columns[0].width : 0);
+  return (
+    <>
+      {pin ? (
+        <Animated.View style={[styles.pinned, { backgroundColor: ground, transform: [{ translateX: pin }] }]}>
+          {number}
+          {cell(layout.columns[0])}
+          <View style={styles.edge} />
+        </Animated.View>
+      ) : (
+        number
+      )}
+      {skipped > 0 && <View style={{ width: skipped }} />}
+      {scrolling.map(cell)}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  pinned: { zIndex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  edge: { position: 'absolute', top: 0, right: 0, bottom: -1, width: 1, backgroundColor: colors.edge },
+}));

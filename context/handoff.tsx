@@ -1,0 +1,65 @@
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
+import type { Delimiter } from '../services/csv/delimiter';
+import type { LoadedFile } from '../services/csv/intake';
+import type { Ids } from '../services/device/device';
+import type { Plan } from '../services/shaping/plan';
+import type { Source } from '../services/store/records';
+import type { CsvDocument } from '../services/structure/document';
+import type { Table } from '../services/table/table';
+import { useDevice } from './device';
+import { useRequired } from './required';
+
+/** What one screen passes to the next. It stays in memory, and the route carries only its id. */
+export interface Handoffs {
+  file: LoadedFile;
+  review: Pick<Source, 'name' | 'origin' | 'byteCount'> & {
+    document: CsvDocument;
+    /** Takes a delimiter chosen in Structure Review back to Import. */
+    onDelimiter(delimiter: Delimiter): void;
+  };
+  draft: {
+    plan: Plan;
+    recipeName?: string;
+    /** Takes a change made in Result Preview back to the draft in Shaping. */
+    onChange?: (change: Partial<Plan>) => void;
+  };
+  rows: { title: string; columnName: string; table: Table; indexes: readonly number[] };
+}
+
+interface Desk {
+  put<Kind extends keyof Handoffs>(kind: Kind, value: Handoffs[Kind]): string;
+  get<Kind extends keyof Handoffs>(kind: Kind, id: string | undefined): Handoffs[Kind] | null;
+}
+
+/** Only the latest of each kind is kept. A screen that is open holds on to its own. */
+function createDesk(ids: Ids): Desk {
+  const values: Partial<Handoffs> = {};
+  const latest = new Map<keyof Handoffs, string>();
+  return {
+    put(kind, value) {
+      const id = ids.next();
+      values[kind] = value;
+      latest.set(kind, id);
+      return id;
+    },
+    get: (kind, id) => (latest.get(kind) === id ? (values[kind] ?? null) : null),
+  };
+}
+
+const DeskContext = createContext<Desk | null>(null);
+
+export function HandoffProvider({ children }: { children: ReactNode }): ReactElement {
+  const { ids } = useDevice();
+  const [desk] = useState(() => createDesk(ids));
+  return <DeskContext value={desk}>{children}</DeskContext>;
+}
+
+export function useHandOver(): Desk['put'] {
+  return useRequired(DeskContext).put;
+}
+
+/** Null where nothing was handed over, as after a restart. */
+export function useHandoff<Kind extends keyof Handoffs>(kind: Kind, id: string | undefined): Handoffs[Kind] | null {
+  const desk = useRequired(DeskContext);
+  return useState(() => desk.get(kind, id))[0];
+}
