@@ -1,0 +1,1 @@
+export { ShapingScreen as default } from '../../../features/shaping/ShapingScreen';

@@ -1,0 +1,67 @@
+import type { Separator } from '../../services/decimal/grammar';
+import type { SeparatorQuestion } from '../../services/profile/separator';
+import { adviseOn, type Advice } from '../../services/shaping/advice';
+import type { OutputColumn } from '../../services/shaping/columns';
+import type { Plan } from '../../services/shaping/plan';
+import { runPlan } from '../../services/shaping/run';
+import { settlePlan } from '../../services/shaping/settle';
+import type { Row, Table } from '../../services/table/table';
+
+/** A plan apart from its columns. The two are edited apart, so that typing a name never runs the steps. */
+export type Steps = Omit<Plan, 'columns'>;
+
+export interface DraftColumn extends OutputColumn {
+  readonly included: boolean;
+}
+
+export function stepsOf({ cleaning, filter, sort, dedupe, totals, decimalSep }: Plan): Steps {
+  return { cleaning, filter, sort, dedupe, totals, decimalSep };
+}
+
+/** The plan's columns in their order, then those that it leaves out. */
+export function draftColumns({ columns }: Plan, headers: Row): DraftColumn[] {
+  const others = headers
+    .map((outName, sourceIndex) => ({ sourceIndex, outName, included: false }))
+    .filter((other) => columns.every(({ sourceIndex }) => sourceIndex !== other.sourceIndex));
+  return [...columns.map((column) => ({ ...column, included: true })), ...others];
+}
+
+export function outputColumns(columns: readonly DraftColumn[]): OutputColumn[] {
+  return columns
+    .filter(({ included }) => included)
+    .map(({ sourceIndex, outName }) => ({ sourceIndex, outName: outName.trim() }));
+}
+
+export function moved<Item>(items: readonly Item[], from: number, to: number): Item[] {
+  'worklet';
+  const result = items.slice();
+  result.splice(Math.max(0, to), 0, ...result.splice(from, 1));
+  return result;
+}
+
+/** The list with one item replaced or, given null, removed. */
+export function replaced<Item>(items: readonly Item[], index: number, item: Item | null): Item[] {
+  return [...items.slice(0, index), ...(item === null ? [] : [item]), ...items.slice(index + 1)];
+}
+
+export interface StepsView {
+  /** The user's separator, or the one that the data proves. */
+  separator: Separator | null;
+  /** Stays after it is answered, so that the answer can be changed with its meaning in view. */
+  question: SeparatorQuestion | null;
+  advice: Advice[];
+}
+
+export function stepsView(source: Table, steps: Steps): StepsView {
+  const unaided = settlePlan(source, { ...steps, columns: [], decimalSep: null });
+  const question = 'question' in unaided ? unaided.question : null;
+  const separator = steps.decimalSep ?? ('plan' in unaided ? unaided.plan.decimalSep : null);
+  const advice = question && !separator ? [] : adviseOn(source, { ...steps, columns: [], decimalSep: separator });
+  return { separator, question, advice };
+}
+
+/** How many rows the plan keeps. Sorting, naming and totals change no count, so they are not run. */
+export function rowsKept(source: Table, steps: Steps, columns: readonly DraftColumn[]): number {
+  const result = runPlan(source, { ...steps, columns: outputColumns(columns), sort: [], totals: null });
+  return 'kept' in result ? result.kept : 0;
+}
