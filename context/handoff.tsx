@@ -23,7 +23,7 @@ export interface Handoffs {
     /** Takes a change made in Result Preview back to the draft in Shaping. */
     onChange?: (change: Partial<Plan>) => void;
   };
-  rows: { title: string; columnName: string; table: Table; indexes: readonly number[] };
+  rows: { title: string; column: number; table: Table; indexes: readonly number[] };
 }
 
 interface Desk {

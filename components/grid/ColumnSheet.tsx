@@ -24,7 +24,7 @@ export function ColumnSheet({ heading, choices, onChoose, onClose }: Props): Rea
       {choices.map((choice) => (
         <Tappable
           key={choice}
-          aria-label={CHOICES[choice].title}
+          aria-label={`${CHOICES[choice].title}. ${CHOICES[choice].text}`}
           onPress={() => {
             onClose();
             onChoose(choice);

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   Platform,
@@ -6,10 +6,14 @@ import {
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  type ScrollView,
 } from 'react-native';
 import type { Table } from '../../services/table/table';
+import { themedStyles } from '../../theme/theme';
+import { SIZE } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
 import { GridHead } from './GridHead';
-import { columnWindow, layOutGrid } from './gridLayout';
+import { columnWindow, layOutGrid, offsetToReveal } from './gridLayout';
 import type { LineFrame } from './GridLine';
 
 interface Props {
@@ -17,6 +21,8 @@ interface Props {
   /** The indexes of the rows on show, which decide the column widths. */
   shown: readonly number[];
   pinned?: boolean;
+  /** A column to scroll into view. */
+  reveal?: number;
   onPressHeading?(column: number): void;
   children(frame: LineFrame): ReactNode;
 }
@@ -25,20 +31,16 @@ interface Props {
 const STEP = 120;
 
 /** The head and the sideways scrolling of a grid. Only the columns near the viewport are rendered. */
-export function GridFrame({ table, shown, pinned = false, onPressHeading, children }: Props): ReactElement {
+export function GridFrame({ table, shown, pinned = false, reveal, onPressHeading, children }: Props): ReactElement {
+  const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
+  const scroll = useRef<ScrollView>(null);
   const [viewport, setViewport] = useState(windowWidth);
   const [step, setStep] = useState(0);
   const [offset] = useState(() => new Animated.Value(0));
 
   const layout = useMemo(
-    () =>
-      layOutGrid(
-        table.headers,
-        shown.map((index) => table.rows[index]),
-        Math.max(0, ...shown) + 1,
-        { viewport, fontScale, pinned },
-      ),
+    () => layOutGrid(table, shown, { viewport, fontScale, pinned }),
     [table, shown, viewport, fontScale, pinned],
   );
   const left = Math.min(step * STEP, layout.width - viewport);
@@ -57,21 +59,48 @@ export function GridFrame({ table, shown, pinned = false, onPressHeading, childr
     [offset],
   );
 
+  const scrollTo = useEffectEvent((column: number) =>
+    scroll.current?.scrollTo({ x: offsetToReveal(layout, column, viewport), animated: false }),
+  );
+  useEffect(() => {
+    if (reveal !== undefined) scrollTo(reveal);
+  }, [reveal]);
+
   return (
-    <Animated.ScrollView
-      horizontal
-      bounces={false}
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={16}
-      onScroll={onScroll}
-      // A screen that is covered by another may report no width.
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setViewport(nativeEvent.layout.width)}
-    >
-      <View style={{ width: layout.width }}>
-        <GridHead frame={frame} headers={table.headers} onPress={onPressHeading} />
-        {children(frame)}
-      </View>
-    </Animated.ScrollView>
+    <>
+      <Animated.ScrollView
+        ref={scroll}
+        horizontal
+        bounces={false}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+        // A screen that is covered by another may report no width.
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setViewport(nativeEvent.layout.width)}
+      >
+        <View style={{ width: layout.width }}>
+          <GridHead frame={frame} headers={table.headers} onPress={onPressHeading} />
+          {children(frame)}
+        </View>
+      </Animated.ScrollView>
+      {step === 0 && layout.width > viewport && (
+        <View style={styles.more}>
+          <Icon name="chevron-forward" size={14} />
+        </View>
+      )}
+    </>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    height: SIZE.target,
+    justifyContent: 'center',
+    backgroundColor: colors.track,
+    pointerEvents: 'none',
+  },
+}));

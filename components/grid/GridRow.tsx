@@ -40,7 +40,7 @@ export const GridRow = memo(function GridRow({ frame, index, cells, query, onPre
       number={<Text style={[styles.number, { width: frame.layout.numberWidth }]}>{index + 1}</Text>}
       cell={({ index: column, width, numeric }: GridColumn) => (
         <Text key={column} numberOfLines={1} style={[numeric ? styles.numeric : styles.text, { width }]}>
-          {content(cells[column] ?? '', width)}
+          {content(cells[column], width)}
         </Text>
       )}
     />

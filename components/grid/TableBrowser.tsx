@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { searcher } from '../../services/search/search';
+import { matchingColumn, searcher } from '../../services/search/search';
 import type { Table } from '../../services/table/table';
 import { themedStyles } from '../../theme/theme';
 import { SPACE } from '../../theme/tokens';
@@ -18,6 +18,8 @@ interface Props {
   table: Table;
   /** Limits the grid to the rows with these indexes. They keep their numbers. */
   only?: readonly number[];
+  /** The column to start on. */
+  column?: number;
   /** What to do when the table has no rows. */
   emptyText?: string;
   onOverview?(): void;
@@ -30,6 +32,7 @@ const STAY_AT_OFFSET = { disabled: true };
 export function TableBrowser({
   table,
   only,
+  column,
   emptyText = 'This table has headings only.',
   onOverview,
   onPressHeading,
@@ -46,6 +49,8 @@ export function TableBrowser({
   const found = useMemo(() => (wanted === '' ? all : search(wanted).map((place) => all[place])), [all, search, wanted]);
   const shown = useMemo(() => found.slice(0, GRID_ROWS), [found]);
 
+  const reveal = wanted !== '' && shown.length > 0 ? matchingColumn(table.rows[shown[0]], wanted) : column;
+
   function searchFor(text: string | null): void {
     setQuery(text);
     list.current?.scrollToTop();
@@ -61,7 +66,7 @@ export function TableBrowser({
         onOverview={onOverview}
       />
       <View style={shown.length > 0 && styles.fill}>
-        <GridFrame table={table} shown={shown} pinned={pinned} onPressHeading={onPressHeading}>
+        <GridFrame table={table} shown={shown} pinned={pinned} reveal={reveal} onPressHeading={onPressHeading}>
           {(frame) =>
             shown.length > 0 && (
               <FlashList

@@ -1,5 +1,5 @@
 import { columnKind, isNumeric, sampleOf } from '../../services/profile/kind';
-import { columnCells, type Row } from '../../services/table/table';
+import { columnCells, type Table } from '../../services/table/table';
 import { countOf, formatCount } from '../../services/text/phrases';
 
 /** Only the grid cuts a table short. Everything else uses all rows. */
@@ -50,14 +50,11 @@ interface Room {
 }
 
 /** Columns as wide as their content, stretched where they would not fill the viewport. */
-export function layOutGrid(
-  headers: Row,
-  rows: readonly Row[],
-  lastNumber: number,
-  { viewport, fontScale, pinned }: Room,
-): GridLayout {
+export function layOutGrid(table: Table, shown: readonly number[], { viewport, fontScale, pinned }: Room): GridLayout {
+  const rows = shown.map((index) => table.rows[index]);
+  const lastNumber = Math.max(0, ...shown) + 1;
   const numberWidth = Math.ceil(Math.max(String(lastNumber).length, 2) * 8 * fontScale + 18);
-  const wanted = headers.map((header, index) => {
+  const wanted = table.headers.map((header, index) => {
     const content = Math.max(textWidth(longest(columnCells(rows, index))), Math.min(textWidth(header), WIDEST_HEADING));
     const width = Math.max(Math.min(content, WIDEST) * fontScale + CELL_PADDING * 2, NARROWEST);
     // A pinned column must leave room for the others.
@@ -80,6 +77,12 @@ export function columnWindow({ columns }: GridLayout, from: number, to: number):
     columns.filter(({ left, width }) => left + width <= from).length,
     columns.filter(({ left }) => left < to).length,
   ];
+}
+
+/** The smallest scroll offset at which a column shows in full. */
+export function offsetToReveal({ columns }: GridLayout, column: number, viewport: number): number {
+  const { left, width } = columns[column];
+  return Math.max(0, Math.min(left, left + width - viewport));
 }
 
 export function gridFooter(shown: number, found: number, searching: boolean): string {

@@ -1,6 +1,7 @@
 import type { Listings, RecordKind } from '../../services/store/records';
 import { countOf, formatSize } from '../../services/text/phrases';
 import { formatDay } from '../../services/text/time';
+import { excerpt } from '../../services/text/visible';
 import type { ColorName } from '../../theme/colors';
 import type { IconName } from '../ui/Icon';
 
@@ -30,7 +31,12 @@ export function cardFacts(record: Listings[RecordKind]): CardFact[] {
   const day: CardFact = { icon: 'calendar-outline', text: formatDay(record.createdAt) };
   if ('schema' in record)
     return [day, { icon: 'grid-outline', text: `For ${countOf(record.schema.length, 'column')}` }];
-  if ('total' in record) return [day, { icon: 'list-outline', text: countOf(record.total, 'row') }];
+  if ('total' in record)
+    return [
+      day,
+      { icon: 'list-outline', text: countOf(record.total, 'row') },
+      { icon: 'stats-chart-outline', text: excerpt(record.columnName, 24) },
+    ];
   return [
     day,
     { icon: 'list-outline', text: countOf(record.rowCount, 'row') },

@@ -45,7 +45,7 @@ export function Segments<Value extends string>({
               onChoose(value);
             }}
           >
-            <View style={[styles.pill, value === chosen && styles.chosen]}>
+            <View style={[styles.pill, chosen === null && styles.open, value === chosen && styles.chosen]}>
               <AppText
                 kind="control"
                 color={value === chosen ? 'onTint' : 'secondary'}
@@ -72,6 +72,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  open: { backgroundColor: colors.card, borderColor: colors.hairline },
   chosen: { backgroundColor: colors.tint, borderColor: colors.primary },
   name: { textAlign: 'center' },
   idle: { fontWeight: '500' },

@@ -19,6 +19,8 @@ import { sharePdf } from '../../services/export/share';
 import { sampleHeading, settingFacts } from '../../services/report/facts';
 import { isDamaged } from '../../services/store/records';
 
+const FITS_HEADER = 24;
+
 export function ReportScreen(): ReactElement {
   const report = useListed('report', useLocalSearchParams<{ id: string }>().id);
   const device = useDevice();
@@ -42,7 +44,12 @@ export function ReportScreen(): ReactElement {
         />
       }
     >
-      <FactList facts={settingFacts(report)} />
+      <FactList
+        facts={[
+          ...(report.title.length > FITS_HEADER ? [{ label: 'Title', value: report.title }] : []),
+          ...settingFacts(report),
+        ]}
+      />
       {report.steps.length > 0 && (
         <>
           <SectionTitle title="Steps applied" />

@@ -101,7 +101,7 @@ function Reviewing({ imported }: { imported: Handoffs['review'] }): ReactElement
         />
       </Card>
       {!fault && <SectionTitle title="As it will be saved" />}
-      {!fault && <FirstRows table={table} />}
+      {!fault && <FirstRows ragged={table} />}
       <ButtonRow>
         <Button
           label="Reading options"

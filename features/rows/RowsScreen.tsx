@@ -11,8 +11,8 @@ export function RowsScreen(): ReactElement {
   const rows = useHandoff('rows', params.rows);
   if (!rows) return <Redirect href={`/source/${params.id}`} />;
   return (
-    <Screen title={rows.title} subtitle={`In column ${quoted(rows.columnName)}`} scrolls={false}>
-      <TableBrowser table={rows.table} only={rows.indexes} />
+    <Screen title={rows.title} subtitle={`In column ${quoted(rows.table.headers[rows.column])}`} scrolls={false}>
+      <TableBrowser table={rows.table} only={rows.indexes} column={rows.column} />
     </Screen>
   );
 }

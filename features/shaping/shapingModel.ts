@@ -1,11 +1,11 @@
 import type { Separator } from '../../services/decimal/grammar';
-import type { SeparatorQuestion } from '../../services/profile/separator';
 import { adviseOn, type Advice } from '../../services/shaping/advice';
 import type { OutputColumn } from '../../services/shaping/columns';
 import type { Plan } from '../../services/shaping/plan';
 import { runPlan } from '../../services/shaping/run';
-import { settlePlan } from '../../services/shaping/settle';
-import type { Row, Table } from '../../services/table/table';
+import { settlePlan, type PlanQuestion } from '../../services/shaping/settle';
+import { summarise } from '../../services/statistics/summary';
+import { columnCells, type Row, type Table } from '../../services/table/table';
 
 /** A plan apart from its columns. The two are edited apart, so that typing a name never runs the steps. */
 export type Steps = Omit<Plan, 'columns'>;
@@ -48,7 +48,7 @@ export interface StepsView {
   /** The user's separator, or the one that the data proves. */
   separator: Separator | null;
   /** Stays after it is answered, so that the answer can be changed with its meaning in view. */
-  question: SeparatorQuestion | null;
+  question: PlanQuestion | null;
   advice: Advice[];
 }
 
@@ -64,4 +64,11 @@ export function stepsView(source: Table, steps: Steps): StepsView {
 export function rowsKept(source: Table, steps: Steps, columns: readonly DraftColumn[]): number {
   const result = runPlan(source, { ...steps, columns: outputColumns(columns), sort: [], totals: null });
   return 'kept' in result ? result.kept : 0;
+}
+
+const VALUES_OFFERED = 6;
+
+export function commonValues({ rows }: Table, col: number): string[] {
+  const { topValues } = summarise(columnCells(rows, col), 'text', '.').summary;
+  return topValues.some(({ count }) => count > 1) ? topValues.slice(0, VALUES_OFFERED).map(({ value }) => value) : [];
 }

@@ -36,7 +36,9 @@ function Statistics({ source, plan, table, label }: Subject): ReactElement {
 
   function showRows({ cells, reading }: Results, selection: Selection, title: string): void {
     const indexes = selectRows(cells, selection, reading.mode, reading.separator);
-    navigate.open(`/source/${source.id}/rows?rows=${handOver('rows', { title, columnName, table, indexes })}`);
+    navigate.open(
+      `/source/${source.id}/rows?rows=${handOver('rows', { title, column: choices.column, table, indexes })}`,
+    );
   }
 
   async function saveReport(frozen: Results, title: string): Promise<void> {

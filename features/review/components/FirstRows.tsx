@@ -8,7 +8,14 @@ import type { Table } from '../../../services/table/table';
 const FIRST_ROWS = 5;
 
 /** The first rows as they will be saved, and the last, since that is where a total hides. */
-export function FirstRows({ table }: { table: Table }): ReactElement {
+export function FirstRows({ ragged }: { ragged: Table }): ReactElement {
+  const table = useMemo((): Table => {
+    const { headers, rows } = ragged;
+    return {
+      headers,
+      rows: rows.map((row) => (row.length < headers.length ? headers.map((_, column) => row[column] ?? '') : row)),
+    };
+  }, [ragged]);
   const shown = useMemo(
     () => [...table.rows.keys()].filter((index) => index < FIRST_ROWS || index === table.rows.length - 1),
     [table],

@@ -12,20 +12,29 @@ import {
   operatorsFor,
   takesValue,
   type Condition,
+  type Operator,
 } from '../../../services/shaping/filter';
 import { startCondition, withCondition } from '../../../services/shaping/starters';
 import { capitalised } from '../../../services/text/phrases';
 import { replaced } from '../shapingModel';
 import type { StepsProps } from '../useDraft';
+import { CommonValues } from './CommonValues';
 import { Part, Step } from './Part';
 
 /** iOS's number pads have no minus sign, and some of Android's have no comma. */
 const NUMBER_KEYS = Platform.select({ ios: 'numbers-and-punctuation', default: 'default' } as const);
 
+const SIGN_WORDS: Partial<Record<Operator, string>> = {
+  gt: 'greater than',
+  lt: 'less than',
+  ge: 'at least',
+  le: 'at most',
+};
+
 function ConditionStep({ editor, index }: { editor: StepsProps; index: number }): ReactElement {
   const {
     source,
-    steps: { filter },
+    steps: { filter, cleaning },
     view,
     onChange,
   } = editor;
@@ -59,7 +68,7 @@ function ConditionStep({ editor, index }: { editor: StepsProps; index: number })
       />
       <Select
         label="Operator"
-        names={operators.map((each) => OPERATOR_NAMES[each])}
+        names={operators.map((each) => `${OPERATOR_NAMES[each]} ${SIGN_WORDS[each] ?? ''}`.trim())}
         chosen={operators.indexOf(op)}
         onChoose={(chosen) => change({ op: operators[chosen] })}
       />
@@ -71,6 +80,9 @@ function ConditionStep({ editor, index }: { editor: StepsProps; index: number })
           error={value === '' ? null : conditionError(condition, view.separator ?? '.')}
           onChangeText={(typed) => change({ value: typed })}
         />
+      )}
+      {takesValue(op) && mode === 'text' && value === '' && cleaning.every((step) => step.col !== col) && (
+        <CommonValues source={source} col={col} onChoose={(chosen) => change({ value: chosen })} />
       )}
       {takesValue(op) && mode === 'text' && (
         <SwitchRow label="Ignore case" on={ignoreCase} onChange={(on) => change({ ignoreCase: on })} />

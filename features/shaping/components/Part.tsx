@@ -6,6 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Select } from '../../../components/ui/Select';
+import { SeparatorChoice } from '../../../components/ui/SeparatorChoice';
 import { themedStyles } from '../../../theme/theme';
 import { SPACE } from '../../../theme/tokens';
 import type { StepsProps } from '../useDraft';
@@ -74,6 +75,9 @@ export function Step({
         <IconButton icon="trash-outline" label={`Remove ${name}`} onPress={onRemove} />
       </View>
       {children}
+      {view.question && view.separator === null && advised.includes(view.question.col) && (
+        <SeparatorChoice question={view.question} chosen={null} onChoose={(decimalSep) => onChange({ decimalSep })} />
+      )}
       <AdviceNotices advice={view.advice.filter((advice) => advised.includes(advice.col))} onChange={onChange} />
     </View>
   );

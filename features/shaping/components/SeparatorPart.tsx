@@ -3,7 +3,9 @@ import { Card } from '../../../components/ui/Card';
 import { SeparatorChoice } from '../../../components/ui/SeparatorChoice';
 import type { StepsProps } from '../useDraft';
 
-export function SeparatorPart({ view: { question, separator }, onChange }: StepsProps): ReactElement {
+export function SeparatorPart({ view: { question, separator }, onChange }: StepsProps): ReactElement | null {
+  // An open question stands under the step that raises it.
+  if (question && separator === null) return null;
   return (
     <Card>
       <SeparatorChoice
