@@ -9,8 +9,6 @@ export interface WriteOptions {
   bom: boolean;
 }
 
-const BOM = '\ufeff';
-
 function quote(cell: string): string {
   return '"' + cell.replaceAll('"', '""') + '"';
 }
@@ -23,11 +21,11 @@ export function writeCsv(table: Table, { delimiter, protectFormulas, bom }: Writ
   function writeRow(row: Row): string {
     const cells = protectFormulas ? row.map(protectCell) : row;
     const content = cells.join('');
-    // A reader would drop a bare blank line at the end, and a bare BOM at the start.
-    if ((cells.length === 1 && content === '') || content[0] === BOM) return cells.map(quote).join(delimiter);
+    // A bare blank line would be lost when the file is read back.
+    if (content === '' && cells.length === 1) return '""';
     if (!needsQuotes(content)) return cells.join(delimiter);
     return cells.map((cell) => (needsQuotes(cell) ? quote(cell) : cell)).join(delimiter);
   }
 
-  return (bom ? BOM : '') + [table.headers, ...table.rows].map(writeRow).join('\r\n') + '\r\n';
+  return (bom ? '\ufeff' : '') + [table.headers, ...table.rows].map(writeRow).join('\r\n') + '\r\n';
 }

@@ -17,6 +17,10 @@ export function searcher(rows: readonly Row[]): (query: string) => number[] {
   };
 }
 
+export function matchingColumn(row: Row, query: string): number | undefined {
+  return [...row.keys()].find((column) => foldCase(row[column]).includes(foldCase(query)));
+}
+
 const LEAD_IN = 8;
 
 /**

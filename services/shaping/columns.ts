@@ -18,6 +18,13 @@ export function pickColumns({ headers, rows }: Table, columns: readonly OutputCo
   };
 }
 
+/** Every source column in its place, under its new name. Totals take the names and not the choice or the order. */
+export function namesOnly(columns: readonly OutputColumn[], headers: Row): OutputColumn[] {
+  return headers.map(
+    (outName, index) => columns.find(({ sourceIndex }) => sourceIndex === index) ?? { sourceIndex: index, outName },
+  );
+}
+
 /** What is wrong with one column's name among the others. */
 export function nameError({ sourceIndex, outName }: OutputColumn, columns: readonly OutputColumn[]): string | null {
   const name = outName.trim();

@@ -1,7 +1,7 @@
 import { SEPARATOR_NAMES } from '../decimal/grammar';
 import type { Row } from '../table/table';
 import { describeCleaning } from './clean';
-import { describeColumns } from './columns';
+import { describeColumns, namesOnly } from './columns';
 import { DEDUPE_SENTENCE } from './dedupe';
 import { describeFilter } from './filter';
 import { numberColumns, type Plan } from './plan';
@@ -16,7 +16,7 @@ export function describePlan(plan: Plan, headers: Row): string[] {
     ...cleaning.map((step) => describeCleaning(step, headers)),
     filter.conditions.length > 0 ? describeFilter(filter, headers) : null,
     sort.length > 0 ? describeSort(sort, headers) : null,
-    describeColumns(columns, headers),
+    describeColumns(totals && !dedupe ? namesOnly(columns, headers) : columns, headers),
     dedupe ? DEDUPE_SENTENCE : null,
     totals && describeTotals(totals, headers),
   ].filter((sentence) => sentence !== null);

@@ -1,7 +1,7 @@
 import { tooLongRefusal } from '../statistics/numbers';
 import type { Row, Table } from '../table/table';
 import { cleanRows } from './clean';
-import { pickColumns } from './columns';
+import { namesOnly, pickColumns } from './columns';
 import { dedupeRows } from './dedupe';
 import { filterRows } from './filter';
 import type { Plan } from './plan';
@@ -34,8 +34,6 @@ export function runPlan(source: Table, plan: Plan): Shaped | { refusal: string }
       separator,
     );
   if (refusal) return { refusal };
-  const headers = source.headers.map(
-    (header, index) => columns.find(({ sourceIndex }) => sourceIndex === index)?.outName ?? header,
-  );
+  const headers = namesOnly(columns, source.headers).map(({ outName }) => outName);
   return { table: totalRows({ headers, rows }, totals, separator), ...counts };
 }

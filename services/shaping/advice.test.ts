@@ -1,0 +1,34 @@
+import { condition, tableOf } from '../../test/records';
+import { adviseOn } from './advice';
+import { blankPlan } from './plan';
+
+const advise = (cells, steps) => adviseOn(tableOf('v', ...cells), { ...blankPlan(['v']), ...steps });
+const filter = { match: 'all', conditions: [condition(0, 'gt', '0', 'decimal')] };
+const sort = [{ col: 0, dir: 'asc', mode: 'text' }];
+
+test.each([
+  [['1,5', '2,25'], 'comma', { decimalSep: ',' }],
+  [['1,200.50', '3'], 'grouping', { cleaning: [{ kind: 'numbers', col: 0 }] }],
+  [['$5', '$7'], 'currency', { cleaning: [{ kind: 'numbers', col: 0 }] }],
+])('a decimal filter on %j names the %s, and its cure ends the advice', (cells, cause, change) => {
+  expect(advise(cells, { filter, decimalSep: '.' })).toMatchObject([
+    { message: expect.stringMatching(cause), cure: { change } },
+  ]);
+  expect(advise(cells, { filter, decimalSep: '.', ...change })).toEqual([]);
+});
+
+test('a cell that is simply no number is named with its row', () => {
+  expect(advise(['1', 'open'], { filter })).toMatchObject([
+    { message: expect.stringMatching('"open" in row 2'), cure: null },
+  ]);
+});
+
+test('a text sort of day-first dates offers to rewrite them', () => {
+  expect(advise(['13.03.2026', '01.04.2026'], { sort })[0].cure.change).toEqual({
+    cleaning: [{ kind: 'dates', col: 0, order: 'dmy' }],
+  });
+});
+
+test('a text sort of names or ISO dates needs no advice', () => {
+  expect([advise(['b', 'a'], { sort }), advise(['2026-03-13', ''], { sort })]).toEqual([[], []]);
+});
