@@ -1,12 +1,22 @@
 import { isPlainDecimal } from '../decimal/grammar';
+import type { Row } from '../table/table';
 
-/** Whether a spreadsheet could run the cell. A plain negative number, with either separator, is safe. */
-export function isFormulaLike(cell: string): boolean {
-  const first = cell[0];
-  if (first === '-') return !isPlainDecimal(cell, '.') && !isPlainDecimal(cell, ',');
-  return first === '=' || first === '+' || first === '@' || first === '\t' || first === '\r';
-}
+/** By character code, whether a spreadsheet may take a cell that starts so for a formula. */
+const STARTS_FORMULA = Array.from({ length: 128 }, (_, code) => '=+-@\t\r'.includes(String.fromCharCode(code)));
 
-export function protectCell(cell: string): string {
-  return isFormulaLike(cell) ? "'" + cell : cell;
+/**
+ * Puts an apostrophe before each cell that a spreadsheet could run. A plain negative number, with
+ * either separator, is safe. A row without such a cell is returned as it is.
+ */
+export function protectRow(row: Row): Row {
+  let copy: string[] | undefined;
+  for (let column = 0, width = row.length; column < width; column++) {
+    const cell = row[column];
+    const code = cell.charCodeAt(0);
+    if (!(code < 128 && STARTS_FORMULA[code])) continue;
+    if (cell[0] === '-' && (isPlainDecimal(cell, '.') || isPlainDecimal(cell, ','))) continue;
+    copy ??= row.slice();
+    copy[column] = "'" + cell;
+  }
+  return copy ?? row;
 }

@@ -27,25 +27,29 @@ export interface Parsed {
 export function parseCsv(text: string, delimiter: Delimiter, trim: boolean = false): Parsed {
   const records: CsvRecord[] = [];
   const strayQuoteLines: number[] = [];
+  const { length } = text;
   let nextLf = -1;
   let nextCr = -1;
   let nextDelimiter = -1;
   let line = 0;
   let lineEnd = -1;
-
-  function find(mark: string, from: number): number {
-    const at = text.indexOf(mark, from);
-    return at < 0 ? text.length : at;
-  }
+  let fault: Fault | null = null;
 
   /** Steps over the line end and returns where the next line starts. */
   function enterNextLine(): number {
-    const start = lineEnd === nextCr && text[lineEnd + 1] === '\n' && line > 0 ? lineEnd + 2 : lineEnd + 1;
-    if (nextLf < start) nextLf = find('\n', start);
-    if (nextCr < start) nextCr = find('\r', start);
+    const start = nextLf === lineEnd + 1 ? lineEnd + 2 : lineEnd + 1;
+    if (nextLf < start) nextLf = text.indexOf('\n', start);
+    if (nextLf < 0) nextLf = length;
+    if (nextCr < start) nextCr = text.indexOf('\r', start);
+    if (nextCr < 0) nextCr = length;
     lineEnd = nextLf < nextCr ? nextLf : nextCr;
     line++;
     return start;
+  }
+
+  function find(mark: string, from: number): number {
+    const at = text.indexOf(mark, from);
+    return at < 0 ? length : at;
   }
 
   function skipSpaces(from: number): number {
@@ -54,7 +58,8 @@ export function parseCsv(text: string, delimiter: Delimiter, trim: boolean = fal
     return at;
   }
 
-  function readFields(start: number): string[] | Fault {
+  /** Reads a record that holds a quote, or sets `fault`. */
+  function readFields(start: number): string[] {
     const cells: string[] = [];
     let count = 0;
     for (let from = start; from <= lineEnd;) {
@@ -62,19 +67,26 @@ export function parseCsv(text: string, delimiter: Delimiter, trim: boolean = fal
       if (text[at] === '"') {
         const firstQuote = text.indexOf('"', at + 1);
         let close = firstQuote;
-        while (close >= 0 && text[close + 1] === '"') close = text.indexOf('"', close + 2);
-        if (close < 0) return { kind: 'unclosed-quote', line };
+        let next = text[close + 1];
+        for (; next === '"' && close >= 0; next = text[close + 1]) close = text.indexOf('"', close + 2);
+        if (close < 0) {
+          fault = { kind: 'unclosed-quote', line };
+          break;
+        }
 
         const openLine = line;
         while (lineEnd < close) enterNextLine();
         const inside = text.substring(at + 1, close);
         at = trim ? skipSpaces(close + 1) : close + 1;
-        if (text[at] === delimiter || at === lineEnd) {
+        if ((trim ? text[at] : next) === delimiter || at === lineEnd) {
           cells[count++] = close === firstQuote ? inside : inside.replaceAll('""', '"');
           from = at + 1;
           continue;
         }
-        if (line !== openLine) return { kind: 'runaway-quote', line: openLine, endLine: line };
+        if (line !== openLine) {
+          fault = { kind: 'runaway-quote', line: openLine, endLine: line };
+          break;
+        }
         if (strayQuoteLines[strayQuoteLines.length - 1] !== line) strayQuoteLines.push(line);
       }
       if (nextDelimiter < at) nextDelimiter = find(delimiter, at);
@@ -86,12 +98,12 @@ export function parseCsv(text: string, delimiter: Delimiter, trim: boolean = fal
   }
 
   let nextQuote = -1;
-  for (let start = enterNextLine(); start < text.length; start = enterNextLine()) {
+  for (let count = 0, start = enterNextLine(); start < length; start = enterNextLine()) {
     if (nextQuote < start) nextQuote = find('"', start);
     const firstLine = line;
     const cells = nextQuote < lineEnd ? readFields(start) : text.substring(start, lineEnd).split(delimiter);
-    if (!Array.isArray(cells)) return { records, strayQuoteLines, fault: cells };
-    records.push({ cells: trim ? cells.map((cell) => cell.trim()) : cells, line: firstLine, start, end: lineEnd });
+    if (fault) break;
+    records[count++] = { cells: trim ? cells.map((cell) => cell.trim()) : cells, line: firstLine, start, end: lineEnd };
   }
-  return { records, strayQuoteLines, fault: null };
+  return { records, strayQuoteLines, fault };
 }

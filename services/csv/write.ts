@@ -1,6 +1,6 @@
 import type { Row, Table } from '../table/table';
 import type { Delimiter } from './delimiter';
-import { protectCell } from './formula';
+import { protectRow } from './formula';
 
 export interface WriteOptions {
   delimiter: Delimiter;
@@ -9,23 +9,29 @@ export interface WriteOptions {
   bom: boolean;
 }
 
-function quote(cell: string): string {
-  return '"' + cell.replaceAll('"', '""') + '"';
-}
-
 export function writeCsv(table: Table, { delimiter, protectFormulas, bom }: WriteOptions): string {
-  function needsQuotes(text: string): boolean {
-    return text.includes(delimiter) || text.includes('"') || text.includes('\n') || text.includes('\r');
+  const typed = [table.headers].concat(table.rows);
+  const rows = protectFormulas ? typed.map(protectRow) : typed;
+
+  // Searching the whole table, then a whole row, is far quicker than searching each cell.
+  const contents = rows.map((row) => row.join(''));
+  const content = contents.join('');
+  const marks = [delimiter, '"', '\n', '\r'].filter((mark) => content.includes(mark));
+  const needsQuotes = new RegExp(`[${marks.join('')}]`);
+
+  function writeCell(cell: string): string {
+    if (!needsQuotes.test(cell)) return cell;
+    return '"' + (cell.includes('"') ? cell.replaceAll('"', '""') : cell) + '"';
   }
 
-  function writeRow(row: Row): string {
-    const cells = protectFormulas ? row.map(protectCell) : row;
-    const content = cells.join('');
+  function writeRow(row: Row, index: number): string {
     // A bare blank line would be lost when the file is read back.
-    if (content === '' && cells.length === 1) return '""';
-    if (!needsQuotes(content)) return cells.join(delimiter);
-    return cells.map((cell) => (needsQuotes(cell) ? quote(cell) : cell)).join(delimiter);
+    if (row.length === 1 && row[0] === '') return '""';
+    for (const mark of marks) {
+      if (contents[index].includes(mark)) return row.map(writeCell).join(delimiter);
+    }
+    return row.join(delimiter);
   }
 
-  return (bom ? '\ufeff' : '') + [table.headers, ...table.rows].map(writeRow).join('\r\n') + '\r\n';
+  return (bom ? '\ufeff' : '') + rows.map(writeRow).concat('').join('\r\n');
 }

@@ -25,8 +25,40 @@ export function isTooLong(value: string): boolean {
   return value.length > MAX_DIGITS && digitCount(value) > MAX_DIGITS;
 }
 
+/** Cuts digits into numbers of the given length, from the right, and adds those up. */
+function fold(digits: string, length: number): string {
+  const pieces: string[] = [];
+  for (let end = digits.length; end > 0; end -= length) pieces.push(digits.substring(end - length, end));
+  return Exact.sum(...pieces).toFixed();
+}
+
+/**
+ * Fewer numbers with the same sum, for numbers of one sign, length and count of decimals.
+ *
+ * decimal.js spends its time per number rather than per digit. So the numbers are written side by side,
+ * with zeros between them for the carries: 12, 34, 56 and 78 are added as 012034 + 056078, then 068 + 112.
+ */
+function condense(alike: readonly string[]): readonly string[] {
+  const sideBySide = Math.floor(Math.sqrt(alike.length));
+  if (sideBySide < 4) return alike;
+  const [first] = alike;
+  const carries = '0'.repeat(String(alike.length).length);
+  const length = carries.length + digitCount(first);
+  const digits = alike.join(carries).replaceAll('-', '').replaceAll('.', '');
+  const decimals = first.split('.')[1]?.length ?? 0;
+  return [`${first[0] === '-' ? '-' : ''}${fold(fold(digits, length * sideBySide), length)}e-${decimals}`];
+}
+
 export function sumOf(values: readonly string[]): string {
-  return plain(Exact.sum(0, ...values));
+  const byShape = new Map<number, string[]>();
+  for (const value of values) {
+    // The point's index is below the length, so no two shapes share a number.
+    const shape = (value.length * value.length + value.indexOf('.') + 1) * (value[0] === '-' ? -1 : 1);
+    const alike = byShape.get(shape);
+    if (alike) alike.push(value);
+    else byShape.set(shape, [value]);
+  }
+  return plain(Exact.sum(0, ...[...byShape.values()].flatMap(condense)));
 }
 
 /** Rounded once, half-even, to six decimals. Dividing first and rounding after would round twice. */
@@ -42,7 +74,7 @@ export function between(low: string, high: string, share: number): string {
 /** The sample standard deviation of two or more values, rounded once, half-even, to six decimals. */
 export function deviationOf(values: readonly string[], sum: string): string {
   const count = values.length;
-  const squares = Exact.sum(...values.map((value) => new Exact(value).times(value)));
+  const squares = Exact.sum(...values.map((value) => new Exact(value)).map((value) => value.times(value)));
   // The variance, scaled so that the wanted decimals of its root are whole, is numerator ÷ pairs.
   const numerator = squares.times(count).minus(new Exact(sum).times(sum)).times(SCALE).times(SCALE);
   const pairs = count * (count - 1);

@@ -32,17 +32,20 @@ export function readDecimal(cell: string, separator: Separator): string | null {
   const text = cell.trim();
   if (!isPlainDecimal(text, separator)) return null;
 
-  const negative = text[0] === '-';
-  const point = text.indexOf(separator);
-  const wholeEnd = point < 0 ? text.length : point;
-  let start = negative || text[0] === '+' ? 1 : 0;
-  while (text[start] === '0' && start < wholeEnd - 1) start++;
+  const dotted = separator === '.' ? text : text.replace(',', '.');
+  const first = text[0];
+  const firstDigit = first === '-' || first === '+' ? 1 : 0;
+  let start = firstDigit;
   let end = text.length;
-  while (end > wholeEnd && (text[end - 1] === '0' || end === wholeEnd + 1)) end--;
+  if (text[end - 1] === '0' && dotted.includes('.')) {
+    while (text[end - 1] === '0') end--;
+    if (dotted[end - 1] === '.') end--;
+  }
+  while (text[start] === '0' && start + 1 < end && dotted[start + 1] !== '.') start++;
 
-  const digits = text.substring(start, end);
-  const size = separator === ',' && end > wholeEnd ? digits.replace(',', '.') : digits;
-  return negative && size !== '0' ? '-' + size : size;
+  if (start + 1 === end && text[start] === '0') return '0';
+  if (start === firstDigit && end === text.length && first !== '+') return dotted;
+  return (first === '-' ? '-' : '') + dotted.substring(start, end);
 }
 
 /** A canonical number as the user reads it. */

@@ -1,5 +1,6 @@
 import { cleanColumn } from '../cleaning/cleaning';
-import { isFormulaLike } from '../csv/formula';
+import { protectRow } from '../csv/formula';
+import { SEPARATORS } from '../decimal/grammar';
 import { columnKind, isNumeric } from '../profile/kind';
 import { columnCells, type Table } from '../table/table';
 
@@ -10,24 +11,28 @@ export interface ProtectionEffect {
   readonly amounts: readonly { readonly column: number; readonly example: string }[];
 }
 
-function cleanableAmount(cells: readonly string[]): string | undefined {
-  if (!isNumeric(columnKind(cells))) return undefined;
-  const [withDot, withComma] = (['.', ','] as const).map(
-    (separator) => cleanColumn(cells, { kind: 'numbers' }, separator).cells,
+/** The indexes of the cells that protection changes. */
+function altered(cells: readonly string[]): number[] {
+  const written = protectRow(cells);
+  return written === cells ? [] : [...cells.keys()].filter((index) => written[index] !== cells[index]);
+}
+
+function sparedByCleaning(cells: readonly string[], indexes: readonly number[]): number | undefined {
+  if (indexes.length === 0 || !isNumeric(columnKind(cells))) return undefined;
+  const remaining = SEPARATORS.map(
+    (separator) => new Set(altered(cleanColumn(cells, { kind: 'numbers' }, separator).cells)),
   );
-  return cells.find(
-    (cell, row) => isFormulaLike(cell) && !(isFormulaLike(withDot[row]) && isFormulaLike(withComma[row])),
-  );
+  return indexes.find((index) => remaining.some((still) => !still.has(index)));
 }
 
 export function protectionEffect({ headers, rows }: Table): ProtectionEffect {
-  let count = headers.filter(isFormulaLike).length;
+  let count = altered(headers).length;
   const amounts = headers.flatMap((_, column) => {
     const cells = columnCells(rows, column);
-    const protectedCells = cells.filter(isFormulaLike).length;
-    count += protectedCells;
-    const example = protectedCells > 0 ? cleanableAmount(cells) : undefined;
-    return example === undefined ? [] : [{ column, example }];
+    const indexes = altered(cells);
+    count += indexes.length;
+    const spared = sparedByCleaning(cells, indexes);
+    return spared === undefined ? [] : [{ column, example: cells[spared] }];
   });
   return { cells: count, amounts };
 }

@@ -1,6 +1,9 @@
 import { readDecimal, type Mode, type Separator } from '../decimal/grammar';
 
-/** A value's place in an order. Ranks compare first; under a negative rank, text runs backwards. */
+/**
+ * A value's place in an order. Ranks compare first; under a negative rank, text runs backwards.
+ * So negating every rank reverses the order.
+ */
 export interface OrderKey {
   readonly rank: number;
   readonly text: string;

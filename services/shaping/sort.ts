@@ -12,15 +12,14 @@ export interface SortKey {
 export const MAX_SORT_KEYS = 3;
 
 function sortBy(rows: readonly Row[], { col, dir, mode }: SortKey, separator: Separator): readonly Row[] {
-  const keyed: { key: OrderKey; row: Row }[] = [];
+  const keyed: (OrderKey & { row: Row })[] = [];
   const unordered: Row[] = [];
   for (const row of rows) {
     const key = cellKey(row[col], mode, separator);
-    if (key) keyed.push({ key, row });
+    if (key) keyed.push({ rank: dir === 'asc' ? key.rank : -key.rank, text: key.text, row });
     else unordered.push(row);
   }
-  const direction = dir === 'asc' ? 1 : -1;
-  keyed.sort((left, right) => direction * compareKeys(left.key, right.key));
+  keyed.sort(compareKeys);
   return keyed.map(({ row }) => row).concat(unordered);
 }
 
