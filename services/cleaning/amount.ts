@@ -1,6 +1,6 @@
 import { withoutExponent } from '../decimal/arithmetic';
 import { isPlainDecimal, showDecimal, type Separator } from '../decimal/grammar';
-import { isCurrency, isNoUnit } from './units';
+import { isMoneyOrPercent, isNoUnit } from './units';
 
 /** A number as people write it, taken apart. */
 export interface Amount {
@@ -44,18 +44,20 @@ export function readAmount(cell: string, separator: Separator): Amount | null {
   // `.5` lacks its zero, whereas the dot of `Rs.5` ends a word. `5.` and `5,-` are whole amounts.
   const bare = parts[1].endsWith(separator) && !/[a-zа-я/].$/i.test(parts[1]);
   const before = BEFORE.exec(bare ? parts[1].slice(0, -1) : parts[1]);
+  if (!before || (before[2] !== '' && !isMoneyOrPercent(before[2]))) return null;
   const after = AFTER.exec(
     parts[4][0] === separator && !parts[2].includes(separator) ? parts[4].replace(/^.(-+|$)/, '') : parts[4],
   );
+  if (!after || (after[2] !== '' && isNoUnit(after[2]))) return null;
+
   const [whole, fraction = '', ...more] = (bare ? `0${separator}${parts[2]}` : parts[2]).split(separator);
   const grouped = !DIGITS.test(whole);
-  if (!before || !after || more.length > 0 || !DIGITS.test(fraction) || (grouped && !GROUPS.test(whole))) return null;
+  if (more.length > 0 || !DIGITS.test(fraction) || (grouped && !GROUPS.test(whole))) return null;
 
   const marks = `${before[1]}${before[3]}|${after[1]}${after[3]}`;
   const sign = SIGNS[marks];
-  // `60+` is a range, whereas `12,50+` is a credit.
-  if (sign === undefined || (marks === '|+' && fraction === '')) return null;
-  if ((before[2] !== '' && !isCurrency(before[2])) || (after[2] !== '' && isNoUnit(after[2]))) return null;
+  // `60+` and `150,000+` are ranges, whereas `12,50+` is a credit.
+  if (sign === undefined || (marks === '|+' && fraction.length !== 2)) return null;
 
   const digits = whole.replace(/\D/g, '') + (fraction && `.${fraction}`);
   const size = parts[3] === undefined ? digits : withoutExponent(digits, Number(parts[3]));

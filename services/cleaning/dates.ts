@@ -41,7 +41,8 @@ export function isoMonth(cell: string): string | null {
 function readDay(text: string, order: DateOrder): string | null {
   const parts =
     (COMPACT[order].exec(text) ?? JOINED_BY_MONTH.exec(text))?.slice(1) ?? text.replace(/[.日일]$/, '').split(GAP);
-  if (parts.length !== 3) return null;
+  // A single dash makes a range, as in `Feb 13-18`.
+  if (parts.length !== 3 || text.split('-').length === 2) return null;
   const [yearText, monthText, dayText] = ['y', 'm', 'd'].map((part) => parts[order.indexOf(part)]);
   if (!/^(?:[1-9]\d)?\d\d$/.test(yearText) || !/^\d\d?(?:st|nd|rd|th|er)?$/.test(dayText)) return null;
 

@@ -16,6 +16,11 @@ export function isCurrency(unit: string): boolean {
   return CURRENCY_SIGN.test(unit) || CURRENCY_CODES.has(unit) || CURRENCY_WORDS.has(bareWord(unit));
 }
 
+/** Only these may stand before their number. */
+export function isMoneyOrPercent(unit: string): boolean {
+  return unit === '%' || isCurrency(unit);
+}
+
 function bareWord(unit: string): string {
   return unit.toLowerCase().replace(/\.$/, '');
 }

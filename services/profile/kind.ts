@@ -1,7 +1,7 @@
 import { readAmount } from '../cleaning/amount';
 import { monthNumber } from '../cleaning/months';
-import { isCurrency } from '../cleaning/units';
-import type { Mode } from '../decimal/grammar';
+import { isMoneyOrPercent } from '../cleaning/units';
+import { isPlainDecimal, type Mode } from '../decimal/grammar';
 import { isMissing } from '../text/missing';
 
 /** What a cell looks like. A `measure` is a number with a unit other than money or percent. */
@@ -9,14 +9,15 @@ export type Kind = 'missing' | 'number' | 'measure' | 'date' | 'text';
 
 const LONGEST_DATE = 80;
 const DIGIT_NEAR_START = /^\D{0,24}[\d０-９]/;
-const NUMERIC_DATE =
-  /^(?:\d{1,4}([-/.])\d\d?\1\d{1,4}(?:$|[T ,])|\d{4}[-/]\d\d$|\d\d?\/\d\d(?:\d\d)?$|\d\d\.\d\d\.$|\d\d?:\d\d|\d{4}[年년])/;
+const WHOLE_DATE = /^(?:\d{4}|\d\d?)([-/]|\. ?)\d\d?\1(?:\d{4}|\d\d?)\.?(?:$|[T ,])/;
+/** A month, a day without its year, or a time of day. */
+const PART_OF_DATE = /^(?:\d{4}[-/]\d\d$|\d\d?\/\d\d(?:\d\d)?$|\d\d\.\d\d\.$|\d\d?:\d\d|\d{4}[年년])/;
 const NAMED_DATE =
   /^(?:\w{3,9},? )??(?:\d\d?[-/. ]{0,2}([a-zäéû]{3,10})[-/., ]{0,2}\d{0,4}|([a-z]{3,9})[-/. ]+\d{1,4})(?:$|[ ,])/i;
 
 function looksLikeDate(text: string): boolean {
   if (text.length > LONGEST_DATE) return false;
-  if (NUMERIC_DATE.test(text)) return true;
+  if (WHOLE_DATE.test(text) || PART_OF_DATE.test(text)) return true;
   const named = NAMED_DATE.exec(text);
   return named !== null && monthNumber(named[1] ?? named[2]) !== null;
 }
@@ -24,11 +25,12 @@ function looksLikeDate(text: string): boolean {
 /** A loose reading that guides questions and alignment. No figure depends on it. */
 export function cellKind(cell: string): Kind {
   const text = cell.trim();
+  if (isPlainDecimal(text, '.') || isPlainDecimal(text, ',')) return 'number';
   if (!DIGIT_NEAR_START.test(text)) return isMissing(text) ? 'missing' : 'text';
   if (looksLikeDate(text)) return 'date';
   const amount = readAmount(text, '.') ?? readAmount(text, ',');
   if (!amount) return 'text';
-  return amount.unit === '' || amount.unit === '%' || isCurrency(amount.unit) ? 'number' : 'measure';
+  return amount.unit === '' || isMoneyOrPercent(amount.unit) ? 'number' : 'measure';
 }
 
 /** At most `size` items, evenly spread, in their order. */
