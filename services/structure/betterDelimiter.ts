@@ -1,62 +1,79 @@
 import { DELIMITER_NAMES, DELIMITERS, type Delimiter } from '../csv/delimiter';
+import type { CsvRecord } from '../csv/parse';
 import { cellKind } from '../profile/kind';
 import { openDocument, rawText, type CsvDocument } from './document';
-import { commonestWidth } from './layout';
+import { dataRows } from './suggestions/shape';
 
 export interface DelimiterHint {
   readonly delimiter: Delimiter;
   readonly message: string;
 }
 
+/** What one delimiter makes of the start of a file. */
 interface Split {
-  readonly delimiter: Delimiter;
-  readonly width: number;
-  /** How many lines have that width. Zero where the delimiter makes no convincing table. */
-  readonly lines: number;
+  readonly document: CsvDocument;
+  readonly lines: readonly CsvRecord[];
+  /** The lines that it splits, and those of them that are as wide as the table. */
+  readonly split: readonly CsvRecord[];
+  readonly even: readonly CsvRecord[];
 }
 
 const SAMPLE_LENGTH = 8192;
 
-function splitBy(sample: string, delimiter: Delimiter, chosen: boolean): Split {
-  const none = { delimiter, width: 1, lines: 0 };
-  if (!sample.includes(delimiter)) return none;
-  const document = openDocument(sample, delimiter);
-  const strays = new Set(document.parse(false).strayQuoteLines);
-  const records = document.content(false).filter(({ cells }) => !cells[0].startsWith('# '));
-  const split = records.filter(({ cells, line }) => cells.length > 1 && !strays.has(line));
-  const width = commonestWidth(split);
-  const even = split.filter(({ cells }) => cells.length === width);
-  const found = { delimiter, width, lines: even.length };
-  if (chosen || even.length === 0) return found;
+/** Commas come up evenly by chance, in numbers and names. Semicolons and Tabs hardly do, so they win a tie. */
+const RAREST_FIRST: readonly Delimiter[] = ['\t', ';', ','];
 
-  const top = records.indexOf(even[0]);
-  const fillsFile = even.length * 2 > records.length - top && even.length * 3 >= records.length;
-  const repeated = even.length > 1 || records.length === 1;
+function splitBy(sample: string, delimiter: Delimiter, chosen: Delimiter): Split {
+  const document = openDocument(sample, delimiter);
+  const strays = new Set(document.parse(true).strayQuoteLines);
+  const lines = document.content(true);
+  // Some exports put a Tab after a value, to keep spreadsheets from reading it as a number.
+  const isPadding = ({ cells }: CsvRecord): boolean => delimiter === '\t' && cells[1][0] === chosen;
+  const split = lines.filter((record) => record.cells.length > 1 && !strays.has(record.line) && !isPadding(record));
+  return { document, lines, split, even: dataRows(split) };
+}
+
+function makesTable({ document, lines, split, even }: Split): boolean {
+  if (even.length < (lines.length === 1 ? 1 : 2)) return false;
   // One column of "1,5" or "Smith, Ann" splits evenly too, but its heading does not.
-  const oneColumn = (top > 0 && width === 2 && delimiter === ',') || cellKind(rawText(document, even[0])) === 'number';
-  return fillsFile && repeated && !oneColumn ? found : none;
+  const underOneHeading = document.delimiter === ',' && even[0].cells.length === 2 && even[0] !== lines[0];
+  if (underOneHeading || cellKind(rawText(document, even[0])) === 'number') return false;
+
+  const spanned = lines.indexOf(even[even.length - 1]) - lines.indexOf(even[0]) + 1;
+  const outweighsTitles = split.length * 3 >= lines.length || (even.length > 2 && even[0].cells.length > 2);
+  return split.length * 2 > spanned && outweighsTitles;
+}
+
+function fitsBetter(rival: Split, current: Split): boolean {
+  if (current.document.delimiter !== ',') return rival.even.length > current.split.length * 2;
+  return rival.even.length >= current.even.length || rival.split.length > current.split.length;
+}
+
+/** The start of the text, below any comments, which may hold every mark. */
+function sampleText(document: CsvDocument): string {
+  const first = document.parse(false).records.find((record) => !/^(#+( |$)|$)/.test(rawText(document, record)));
+  const start = first?.start ?? 0;
+  return document.text.substring(start, start + SAMPLE_LENGTH);
 }
 
 /** Another delimiter, where it clearly fits better. The user decides whether to switch. */
-export function betterDelimiter({ text, delimiter }: CsvDocument): DelimiterHint | null {
-  const sample = text.substring(0, SAMPLE_LENGTH);
-  const declared = DELIMITERS.find((each) => each === /^"?sep=(.)"?[\r\n]/i.exec(sample)?.[1]);
-  if (declared === delimiter) return null;
+export function betterDelimiter(document: CsvDocument): DelimiterHint | null {
+  const chosen = document.delimiter;
+  const declared = DELIMITERS.find((each) => each === /^"?sep=(.)"?[\r\n]/i.exec(document.text.substring(0, 8))?.[1]);
+  if (declared === chosen) return null;
   if (declared)
     return { delimiter: declared, message: `Line 1 says that the delimiter is ${DELIMITER_NAMES[declared]}.` };
 
-  const [best] = DELIMITERS.filter((other) => other !== delimiter)
-    .map((other) => splitBy(sample, other, false))
-    .sort(
-      (left, right) => right.lines - left.lines || Number(left.delimiter === ',') - Number(right.delimiter === ','),
-    );
-  if (best.lines === 0) return null;
+  const sample = sampleText(document);
+  const [best] = RAREST_FIRST.filter((other) => other !== chosen && sample.includes(other))
+    .map((other) => splitBy(sample, other, chosen))
+    .filter(makesTable)
+    .sort((left, right) => right.even.length - left.even.length);
+  if (!best || !fitsBetter(best, splitBy(sample, chosen, chosen))) return null;
 
-  // Commas come up evenly by chance, in numbers and names. Semicolons and Tabs hardly do.
-  const { lines } = splitBy(sample, delimiter, true);
-  if (best.lines < (delimiter === ',' ? lines : lines * 2 + 1)) return null;
+  const { delimiter } = best.document;
   return {
-    delimiter: best.delimiter,
-    message: `The delimiter seems to be ${DELIMITER_NAMES[best.delimiter]} rather than ${DELIMITER_NAMES[delimiter]}: it splits the lines into ${best.width} even columns.`,
+    delimiter,
+    message: `The delimiter seems to be ${DELIMITER_NAMES[delimiter]} rather than ${DELIMITER_NAMES[chosen]}: it splits the lines into ${best.even[0].cells.length} even columns.`,
   };
 }

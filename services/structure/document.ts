@@ -22,7 +22,8 @@ export function openDocument(text: string, delimiter: Delimiter): CsvDocument {
 }
 
 export function isEmptyRow(cells: readonly string[]): boolean {
-  return cells.every((cell) => cell.trim() === '');
+  for (let column = 0; column < cells.length; column++) if (cells[column].trim() !== '') return false;
+  return true;
 }
 
 /** A record as it stands in the file. */
@@ -33,6 +34,19 @@ export function rawText(document: CsvDocument, record: CsvRecord): string {
 /** A line of nothing or only spaces. A line of `""` is not blank. */
 export function isBlankLine(document: CsvDocument, record: CsvRecord): boolean {
   return record.start === record.end || (record.cells.length === 1 && rawText(document, record).trim() === '');
+}
+
+function hasGap({ text }: CsvDocument, above: CsvRecord, below: CsvRecord): boolean {
+  return below.start - above.end > (text.startsWith('\r\n', above.end) ? 2 : 1);
+}
+
+const SPACING_SAMPLE = 20;
+
+/** Whether other lines lie between two records. In a file with a blank line after every line, that means nothing. */
+export function isSetApart(document: CsvDocument, above: CsvRecord, below: CsvRecord): boolean {
+  if (!hasGap(document, above, below)) return false;
+  const records = document.content(false).slice(0, SPACING_SAMPLE);
+  return records.length < 4 || records.slice(1).some((record, index) => !hasGap(document, records[index], record));
 }
 
 export interface RawLine {

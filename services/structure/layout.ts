@@ -19,7 +19,7 @@ export function endsWithDelimiter(cells: Row, width: number): boolean {
   return cells.length === width + 1 && cells[width].trim() === '';
 }
 
-export function commonestWidth(records: readonly CsvRecord[]): number {
+function commonestWidth(records: readonly CsvRecord[]): number {
   const counts: number[] = [0];
   let best = 0;
   for (const { cells } of records) {
@@ -40,17 +40,19 @@ export function findLayout(document: CsvDocument, options: ReadingOptions): Layo
   const first = options.firstDataLine ?? 1;
   const last = options.lastDataLine ?? Infinity;
   const skipped = new Set(options.skipLines);
-  const lines = records
-    .slice(heading ? top + 1 : top)
-    .filter(({ line }) => line >= first && line <= last && !skipped.has(line));
-  const filled = lines.filter((record) => !isBlankLine(document, record));
+  let lines = records.slice(heading ? top + 1 : top);
+  if (first > 1 || last < Infinity || skipped.size > 0) {
+    lines = lines.filter(({ line }) => line >= first && line <= last && !skipped.has(line));
+  }
+  const filled = lines.filter((record) => record.cells.length > 1 || !isBlankLine(document, record));
   const width = heading ? heading.cells.length : commonestWidth(filled);
 
   // A spreadsheet saves the empty cell of a one-column table as a blank line.
   let body = width === 1 ? lines.slice(0, lastIndex(lines, ({ start, end }) => start < end) + 1) : filled;
-  const between = width === 1 ? [] : lines.slice(0, lines.lastIndexOf(filled[filled.length - 1]) + 1);
-  const blankLines = [...(options.startLine === null ? records.slice(0, top) : []), ...between]
-    .filter((record) => isBlankLine(document, record))
+  const leavesOutLines = width > 1 && filled.length < lines.length;
+  const between = leavesOutLines ? lines.slice(0, lines.lastIndexOf(filled[filled.length - 1]) + 1) : [];
+  const blankLines = (options.startLine === null ? records.slice(0, top) : [])
+    .concat(between.filter((record) => isBlankLine(document, record)))
     .map((record) => record.line);
 
   if (options.dropEmptyRows) body = body.filter((record) => !isEmptyRow(record.cells));

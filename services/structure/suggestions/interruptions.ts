@@ -1,12 +1,30 @@
 import type { CsvRecord } from '../../csv/parse';
 import { MAX_ROWS } from '../../table/limits';
+import type { Row } from '../../table/table';
 import { capitalised, countOf, lineList, listOf } from '../../text/phrases';
 import { evidence } from '../document';
 import { markerOf } from './markers';
-import { repeats } from './shape';
+import { labelOf, repeats, type Shape } from './shape';
 import type { Detector, Reading } from './suggestion';
-import { totalLabel } from './totalLabel';
+import { isSubtotalLabel, totalLabel } from './totalLabel';
 import { isTotalRow } from './totalRow';
+
+const KEY_COLUMNS = 4;
+
+/** A test cheap enough for every row: one of its first values is missing, or a letter stands in place of a digit. */
+function standsOut(cells: Row, { alwaysFilled, typed }: Shape): boolean {
+  for (let index = 0; index < alwaysFilled.length && index < KEY_COLUMNS; index++) {
+    if (!cells[alwaysFilled[index]]) return true;
+  }
+  return typed[0] === 0 && cells[0] > ':';
+}
+
+/** The rows since the last one with a total's label. */
+function groupAbove(body: readonly CsvRecord[], index: number): CsvRecord[] {
+  let start = index;
+  while (start > 0 && totalLabel(labelOf(body[start - 1].cells)) === null) start--;
+  return body.slice(start, index);
+}
 
 function interruption({ layout, shape }: Reading, record: CsvRecord, index: number): string | null {
   const { cells } = record;
@@ -14,11 +32,14 @@ function interruption({ layout, shape }: Reading, record: CsvRecord, index: numb
   if (marker) return `a ${marker}`;
   if (repeats(cells, layout.heading)) return 'the headings again';
 
-  // Between the rows only a total that is unlike them counts: in a full row, "Total" is a category.
-  const first = cells[0] || cells[1] || '';
-  const unlike = shape.alwaysFilled.some((column) => !cells[column]) || (shape.typed[0] === 0 && first[0] > '9');
-  if ((!unlike && index > 0) || totalLabel(first) === null) return null;
-  return isTotalRow(record, index === 0 ? layout.body.slice(1) : [], shape) ? 'a total' : null;
+  const label = labelOf(cells);
+  if (isSubtotalLabel(label) && shape.typed.length > 0) return 'a total';
+  // A total may lead the table. Further down, "Total" in a row like any other is a category.
+  if (index > 0 && !standsOut(cells, shape)) return null;
+  if (totalLabel(label) === null) return null;
+  return isTotalRow(record, index === 0 ? layout.body.slice(1) : groupAbove(layout.body, index), shape)
+    ? 'a total'
+    : null;
 }
 
 /** Subtotals, comments, ruled lines or the headings again, between the rows. */

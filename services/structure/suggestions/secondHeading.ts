@@ -1,54 +1,84 @@
-import { isCurrency } from '../../cleaning/units';
 import type { CsvRecord } from '../../csv/parse';
 import { cellKind } from '../../profile/kind';
+import type { Row } from '../../table/table';
 import { capitalised, lineList } from '../../text/phrases';
-import { evidence, isEmptyRow } from '../document';
+import { evidence } from '../document';
+import { startsOutOfPlace } from './footnote';
 import { areNumericHeadings } from './numericHeadings';
-import { cellAt, fitOf, hasHole, isLoneText, type Shape } from './shape';
+import { cellAt, fitOf, isLoneText, repeats, type Shape } from './shape';
 import type { Detector } from './suggestion';
+import { describesColumn, standsForValue } from './words';
 
-const MAX_ROWS = 3;
+const MAX_ROWS = 10;
 
-const UNIT_WORD =
-  /^(in )?([kmcµμn]?(m|g|l|s|w|wh|v|a|j|pa|hz|b)[23²³]?|t|h|min|sec|ms|hpa|bar|ppm|ppb|psi|mph|kph|rpm|kcal|lbs?|oz|ft|mi|ha|pcs|deg\w*|(unit|count|number|day|year|hour|minute|second|met(er|re)|gram|euro|dollar|thousand|million)s?|percent|prozent|anzahl|utc|int\w*|float\w*|double|numeric|decimal|date|datetime)$/i;
-const UNIT_MARK = /^[([].*[)\]]$|[%‰°]|^[a-zµμ]{1,4}\/[a-z]{1,4}[23²³]?$|yyyy|hh:mm/i;
+/** Whether the row leaves the first column empty, where every data row has its name or key. */
+function lacksKey(cells: Row, shape: Shape): boolean {
+  return shape.alwaysFilled.length > 0 && cellAt(cells, shape.alwaysFilled[0]) === '';
+}
 
-function isUnit(text: string): boolean {
+/** A record gives itself away by a word such as "pending", or by one that comes up again in its column. */
+function holdsValue(record: CsvRecord, columns: readonly number[], below: readonly CsvRecord[]): boolean {
+  return columns.some((column) => {
+    const word = cellAt(record.cells, column);
+    if (standsForValue(word) || cellKind(word) === 'number') return true;
+    return below.some(({ cells }) => cells[column] === record.cells[column] && !repeats(cells, record));
+  });
+}
+
+/** Beside a name, one letter alone is a size or a grade rather than a unit. */
+function areUnits(words: readonly string[], cells: Row, shape: Shape): boolean {
+  const first = cellAt(cells, 0);
+  const isNamed = shape.kinds[0] === 'text' && cellKind(first) === 'text' && !describesColumn(first);
+  return words.every(describesColumn) && !(isNamed && words.every((word) => /^[A-Z]$/.test(word)));
+}
+
+/** Headings differ from each other and cover most typed columns. Just two of them need a further sign. */
+function areHeadings(words: readonly string[], columns: readonly number[], shape: Shape): boolean {
+  if (columns.length * 2 <= shape.typed.length) return false;
+  const different = new Set(words).size;
   return (
-    UNIT_WORD.test(text) ||
-    (UNIT_MARK.test(text) && !/^[<>~≤≥\d]/.test(text)) ||
-    (text.split(' ').some(isCurrency) && !/[2-9]/.test(text))
+    different > 2 ||
+    (different === 2 && (columns[0] === 0 || words.some((word) => word.length > 1 && describesColumn(word))))
   );
 }
 
-function isSecondHeading({ cells }: CsvRecord, below: readonly CsvRecord[], shape: Shape): boolean {
-  const { matching, clashing } = fitOf(cells, shape);
-  if (matching.length > 0)
-    return hasHole(cells, shape) && matching.length > 1 && areNumericHeadings(cells, matching, below);
-  if (clashing.length === 0 || (shape.width > 1 && isLoneText(cells) && !isUnit(cellAt(cells, 0)))) return false;
+function isSecondHeading(record: CsvRecord, below: readonly CsvRecord[], shape: Shape): boolean {
+  const { cells } = record;
+  // A dash stands for "no unit".
+  if (cells.length > 1 && cells.every((cell) => cell.trim() === '-'))
+    return !below.some((row) => repeats(row.cells, record));
 
+  const { matching, clashing } = fitOf(cells, shape);
   const words = clashing.map((column) => cellAt(cells, column));
-  if (words.some((word) => cellKind(word) === 'number')) return false;
-  // A word that comes up again in its column, such as "pending", is a value.
-  if (clashing.some((column) => below.some((record) => record.cells[column] === cells[column]))) return false;
-  if (words.every(isUnit) || (hasHole(cells, shape) && cellAt(cells, 0) === '')) return true;
-  return (
-    clashing.length * 2 > shape.typed.length &&
-    new Set(words).size > 1 &&
-    (words.length > 2 || words.some(isUnit) || clashing[0] === 0) &&
-    !words.some((word) => /^[<>~≤≥]/.test(word))
-  );
+  if (holdsValue(record, clashing, below)) return false;
+  const hasUnits = words.length > 0 && areUnits(words, cells, shape);
+  if (matching.length > 0) {
+    // Numbers head a column as years do, or as the 1000 of a row of units does.
+    return lacksKey(cells, shape) && (hasUnits || (matching.length > 1 && areNumericHeadings(cells, matching, below)));
+  }
+  if (hasUnits) return true;
+  if (words.length === 0) return false;
+  if (isLoneText(cells)) return shape.filled > 2 && startsOutOfPlace(cells, shape);
+  return lacksKey(cells, shape) || areHeadings(words, clashing, shape);
+}
+
+/** Below one such row, another needs only a label in place of the first column's number or date, and no value. */
+function countHeadingRows(rows: readonly CsvRecord[], shape: Shape): number {
+  let count = 0;
+  for (; count < Math.min(MAX_ROWS, rows.length - 1); count++) {
+    const { cells } = rows[count];
+    const continues = count > 0 && startsOutOfPlace(cells, shape) && fitOf(cells, shape).matching.length === 0;
+    if (!continues && !isSecondHeading(rows[count], rows.slice(count + 1), shape)) break;
+  }
+  return count;
 }
 
 /** Units or more headings between the headings and the data. */
 export const secondHeading: Detector<'firstDataLine'> = {
   key: 'firstDataLine',
-  detect({ document, layout, shape }) {
+  detect({ document, layout, filledRows: body, shape }) {
     if (!layout.heading) return null;
-    const body = layout.body.filter(({ cells }) => !isEmptyRow(cells));
-    let count = 0;
-    while (count < Math.min(MAX_ROWS, body.length - 1) && isSecondHeading(body[count], body.slice(count + 1), shape))
-      count++;
+    const count = countHeadingRows(body, shape);
     if (count === 0) return null;
 
     const rows = body.slice(0, count);

@@ -20,7 +20,9 @@ export function cellAt(cells: Row, column: number): string {
 }
 
 export function filledCount(cells: Row): number {
-  return cells.filter((cell) => cell.trim() !== '').length;
+  let count = 0;
+  for (let column = 0; column < cells.length; column++) if (cells[column].trim() !== '') count++;
+  return count;
 }
 
 /** A line with one value, at its start, as titles and footnotes are. */
@@ -28,24 +30,38 @@ export function isLoneText(cells: Row): boolean {
   return cellAt(cells, 0) !== '' && filledCount(cells) === 1;
 }
 
-/** Whether blank lines lie between two records, or rows that were passed over. */
-export function hasGap(text: string, above: CsvRecord, below: CsvRecord): boolean {
-  return below.start - above.end > (text.startsWith('\r\n', above.end) ? 2 : 1);
-}
-
+/** Whether a row says the same as the headings. Either may end with a delimiter. */
 export function repeats(cells: Row, heading: CsvRecord | null): boolean {
-  return heading !== null && heading.cells.every((header, column) => header.trim() === cellAt(cells, column));
+  if (heading === null || cells.length < heading.cells.length - 1) return false;
+  if (cells[0].trim() !== heading.cells[0].trim()) return false;
+  return heading.cells.every((header, column) => header.trim() === cellAt(cells, column));
 }
 
-const SAMPLE_ROWS = 16;
+/** What a row is called: its first value. */
+export function labelOf(cells: Row): string {
+  return cells[0] || (cells.find((cell) => cell !== '') ?? '');
+}
+
+/** Rows whose cells are counted, and the fewer whose cells are read. */
+const ROWS_COUNTED = 36;
+const ROWS_READ = 12;
 const MAX_WIDTH = 64;
 
 /** The rows of the width that holds most of the data. Many narrow title lines lose to a few full rows. */
-function dataRows(rows: readonly Row[]): Row[] {
-  const byWidth = new Map<number, Row[]>();
-  for (const row of rows) byWidth.set(row.length, [...(byWidth.get(row.length) ?? []), row]);
-  const weight = (group: readonly Row[]): number => (group.length - 0.9) * Math.max(...group.map(filledCount)) ** 2;
-  return [...byWidth.values()].sort((left, right) => weight(right) - weight(left))[0] ?? [];
+export function dataRows(records: readonly CsvRecord[]): CsvRecord[] {
+  const groups = new Map<number, { rows: CsvRecord[]; fullest: number }>();
+  for (const record of records) {
+    const group = groups.get(record.cells.length) ?? { rows: [], fullest: 0 };
+    group.rows.push(record);
+    if (group.fullest < record.cells.length) group.fullest = Math.max(group.fullest, filledCount(record.cells));
+    groups.set(record.cells.length, group);
+  }
+  // A width that only one line has counts for little, however full that line is.
+  const weighed = [...groups.values()].map(({ rows, fullest }) => ({
+    rows,
+    weight: (rows.length - 0.9) * fullest ** 2,
+  }));
+  return weighed.sort((left, right) => right.weight - left.weight)[0]?.rows ?? [];
 }
 
 /** Up to this many rows of words may stand above a column's numbers: headings and units. */
@@ -58,23 +74,20 @@ function kindBelowHeadings(kinds: readonly Kind[]): Kind {
 }
 
 export function shapeOf(records: readonly CsvRecord[]): Shape {
-  const sample = sampleOf(records, SAMPLE_ROWS * 3).map(({ cells }) => cells.slice(0, MAX_WIDTH));
-  const group = dataRows(
-    sample.filter((cells, index) => index === 0 || totalLabel(cells[0] || cells[1] || '') === null),
-  );
+  const sample = sampleOf(records, ROWS_COUNTED);
+  const withoutTotals = sample.filter(({ cells }, index) => index === 0 || totalLabel(labelOf(cells)) === null);
+  const group = dataRows(withoutTotals).map(({ cells }) => cells.slice(0, MAX_WIDTH));
   const counts = group.map(filledCount);
   const filled = [...counts].sort((left, right) => right - left)[Math.floor(counts.length / 3)] ?? 0;
   const full = group.filter((_, index) => counts[index] * 2 > filled);
-  const rows = sampleOf(full, SAMPLE_ROWS);
+  const rows = sampleOf(full, ROWS_READ);
   const columns = (rows[0] ?? []).map((_, column) => column);
   const kinds = columns.map((column) => kindBelowHeadings(rows.map((row) => cellKind(row[column]))));
-  return {
-    width: columns.length,
-    kinds,
-    typed: columns.filter((column) => kinds[column] !== 'text' && kinds[column] !== 'missing'),
-    alwaysFilled: columns.filter((column) => full.every((row) => cellAt(row, column) !== '')),
-    filled,
-  };
+  const typed = columns.filter((column) => kinds[column] !== 'text' && kinds[column] !== 'missing');
+  // Where rows start with a date or a number, a line that starts with words is no measure of them.
+  const regular = typed[0] === 0 ? full.filter((row) => row[0] === '' || /\d/.test(row[0])) : full;
+  const alwaysFilled = columns.filter((column) => regular.every((row) => row[column].trim() !== ''));
+  return { width: columns.length, kinds, typed, alwaysFilled, filled };
 }
 
 export interface Fit {
@@ -87,9 +100,11 @@ export function fitOf(cells: Row, shape: Shape): Fit {
   const matching: number[] = [];
   const clashing: number[] = [];
   for (const column of shape.typed) {
-    const kind = cellKind(cellAt(cells, column));
+    const cell = cellAt(cells, column);
+    const kind = cellKind(cell);
     if (kind === shape.kinds[column]) matching.push(column);
-    else if (kind !== 'missing') clashing.push(column);
+    // "x" can mark a missing value, but is more often a heading.
+    else if (kind !== 'missing' || cell.toLowerCase() === 'x') clashing.push(column);
   }
   return { matching, clashing };
 }
@@ -97,4 +112,9 @@ export function fitOf(cells: Row, shape: Shape): Fit {
 /** Whether the row lacks a value that every data row has. */
 export function hasHole(cells: Row, shape: Shape): boolean {
   return shape.alwaysFilled.some((column) => cellAt(cells, column) === '');
+}
+
+/** Whether the row has at most half as many values as a typical one. */
+export function isHalfEmpty(cells: Row, shape: Shape): boolean {
+  return filledCount(cells) * 2 <= shape.filled;
 }

@@ -28,8 +28,8 @@ function read(document: CsvDocument, options: ReadingOptions): Reading {
   const layout = findLayout(document, options);
   const rows = layout.body.filter(({ cells }) => !isEmptyRow(cells));
   // The first row may hold units and the last a total. Where others remain, they have no say in what data looks like.
-  const inner = rows.slice(rows.length > 4 ? 1 : 0, rows.length > 2 ? -1 : undefined);
-  return { document, options, layout, shape: shapeOf(inner) };
+  const inner = rows.slice(rows.length > 3 ? 1 : 0, rows.length > 2 ? -1 : undefined);
+  return { document, options, layout, filledRows: rows, shape: shapeOf(inner) };
 }
 
 /**

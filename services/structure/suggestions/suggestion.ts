@@ -1,3 +1,4 @@
+import type { CsvRecord } from '../../csv/parse';
 import type { CsvDocument, RawLine } from '../document';
 import type { Layout } from '../layout';
 import { PLAIN_READING, type Answers, type ReadingOptions } from '../options';
@@ -26,6 +27,8 @@ export interface Reading {
   readonly document: CsvDocument;
   readonly options: ReadingOptions;
   readonly layout: Layout;
+  /** The rows that hold at least one value. */
+  readonly filledRows: readonly CsvRecord[];
   readonly shape: Shape;
 }
 

@@ -1,20 +1,32 @@
-/** `certain` labels mean nothing else. A `whole` one may be a name, as Total is a company's, and so may a `part`. */
-export type TotalLabel = 'certain' | 'whole' | 'part';
+/**
+ * A `certain` label means nothing else. The others may be names, as Total is a company's: a word for a sum
+ * that is the `whole` text, a word for a `mean`, or either as `part` of a longer text.
+ */
+export type TotalLabel = 'certain' | 'whole' | 'mean' | 'part';
 
 const CERTAIN = new Set(
   (
     'totals|subtotal|subtotals|sub-total|sub total|grand total|overall total|closing balance|ending balance|' +
-    'summe|gesamt|gesamtsumme|gesamtbetrag|gesamtergebnis|insgesamt|zwischensumme|endsumme|endsaldo|schlusssaldo|' +
+    'summe|gesamt|gesamtsumme|gesamtbetrag|gesamtergebnis|insgesamt|zwischensumme|endsumme|anfangssaldo|endsaldo|schlusssaldo|' +
     'totaux|total général|sous-total|total general|total geral|totales|totais|totale|totali|totale complessivo|' +
-    'totaal|eindtotaal|subtotaal|totalt|i alt|yhteensä|razem|ogółem|łącznie|celkem|spolu|összesen|ukupno|' +
+    'totaal|eindtotaal|subtotaal|totalt|i alt|yhteensä|ogółem|łącznie|celkem|spolu|összesen|ukupno|' +
     'toplam|genel toplam|σύνολο|итого|итог|всего|разом|всього|общо|المجموع|الإجمالي|إجمالي|סה"כ|סה״כ|कुल|รวม|' +
     'tổng|tổng cộng|jumlah|合计|合計|总计|總計|総計|小计|小計|共计|合计金额|합계|총계|소계'
   ).split('|'),
 );
 
 const LIKELY = new Set(
-  'total|sum|somme|suma|soma|somma|summa|saldo|solde|balance|kontostand|average|mean|計'.split('|'),
+  'total|sum|overall|somme|suma|soma|somma|summa|razem|saldo|solde|balance|kontostand|計'.split('|'),
 );
+
+const MEAN = new Set('average|avg|mean|durchschnitt|mittelwert|moyenne|promedio|média|gemiddelde|平均'.split('|'));
+
+const SUBTOTAL = /^ *(sub[- ]?tota|sous-total|zwischensumme|小[计計]|소계)/i;
+
+/** Unlike "Total", such a label is never a category. */
+export function isSubtotalLabel(cell: string): boolean {
+  return SUBTOTAL.test(cell);
+}
 
 /** Scripts that put no spaces between words. */
 const UNSPACED = /合计|合計|总计|總計|総計|小计|小計|합계|총계/;
@@ -30,5 +42,7 @@ export function totalLabel(cell: string): TotalLabel | null {
   const phrase = words.join(' ');
   if (CERTAIN.has(phrase)) return 'certain';
   if (LIKELY.has(phrase)) return text.endsWith(':') ? 'certain' : 'whole';
-  return words.some((word) => CERTAIN.has(word) || LIKELY.has(word)) || UNSPACED.test(text) ? 'part' : null;
+  if (MEAN.has(phrase)) return text.endsWith(':') ? 'certain' : 'mean';
+  const isKnown = (word: string): boolean => CERTAIN.has(word) || LIKELY.has(word) || MEAN.has(word);
+  return phrase === 'all' || words.some(isKnown) || UNSPACED.test(text) ? 'part' : null;
 }

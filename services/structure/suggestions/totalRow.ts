@@ -1,13 +1,40 @@
 import { readAmount } from '../../cleaning/amount';
 import type { CsvRecord } from '../../csv/parse';
-import { isNear, isTooLong, sumOf } from '../../decimal/arithmetic';
+import { isNear, isTooLong, meanOf, sumOf } from '../../decimal/arithmetic';
 import { readDecimal, SEPARATORS, type Separator } from '../../decimal/grammar';
-import { cellKind, isNumeric } from '../../profile/kind';
+import { cellKind, isNumeric, sampleOf, type Kind } from '../../profile/kind';
+import { separatorEvidence } from '../../profile/separator';
 import type { Row } from '../../table/table';
 import { cellAt, hasHole, type Shape } from './shape';
 import { totalLabel } from './totalLabel';
+import { standsForValue } from './words';
 
-const COLUMNS_ADDED = 3;
+/** A row that may be a total, with the rows that it would sum up. */
+interface Candidate {
+  readonly cells: Row;
+  readonly kinds: readonly Kind[];
+  /** The columns in which it may hold a sum. */
+  readonly figures: readonly number[];
+  readonly others: readonly Row[];
+  readonly shape: Shape;
+}
+
+type Relation = (figure: string, values: readonly string[]) => boolean;
+
+const isExactSum: Relation = (figure, values) =>
+  values.filter((value) => value !== '0').length > 1 && figure === sumOf(values);
+const isRoundedSum: Relation = (figure, values) => isNear(figure, sumOf(values));
+const isRoundedMean: Relation = (figure, values) =>
+  values.length > 1 && isNear(figure, meanOf(sumOf(values), values.length));
+
+const COLUMNS_TRIED = 3;
+const SAMPLE_ROWS = 20;
+
+function possibleSeparators(cells: readonly string[]): readonly Separator[] {
+  const evidence = separatorEvidence(cells);
+  if (evidence.kind === 'unneeded') return ['.'];
+  return evidence.kind === 'proven' ? [evidence.separator] : SEPARATORS;
+}
 
 function valueOf(cell: string, separator: Separator): string | null {
   const amount = readAmount(cell, separator);
@@ -15,49 +42,79 @@ function valueOf(cell: string, separator: Separator): string | null {
   return value === null || isTooLong(value) ? null : value;
 }
 
-/** Whether one of the row's last numbers is the sum of two or more numbers in the other rows. */
-function addsUp(
-  cells: Row,
-  columns: readonly number[],
-  others: readonly CsvRecord[],
-  equal: (left: string, right: string) => boolean,
-): boolean {
-  return columns.slice(-COLUMNS_ADDED).some((column) =>
-    SEPARATORS.some((separator) => {
-      const total = valueOf(cells[column], separator);
-      if (total === null || total === '0') return false;
-      const values = others.flatMap((record) => valueOf(cellAt(record.cells, column), separator) ?? []);
-      return values.filter((value) => value !== '0').length > 1 && equal(total, sumOf(values));
-    }),
+/** Whether one of the row's numbers stands in the relation to those of the other rows. */
+function holds(relation: Relation, { cells, figures, others }: Candidate): boolean {
+  return sampleOf(figures, COLUMNS_TRIED).some((column) => {
+    const above = others.map((row) => cellAt(row, column));
+    return possibleSeparators([cells[column], ...sampleOf(above, SAMPLE_ROWS)]).some((separator) => {
+      const figure = valueOf(cells[column], separator);
+      const values = above.map((cell) => valueOf(cell, separator)).filter((value) => value !== null);
+      return figure !== null && relation(figure, values);
+    });
+  });
+}
+
+function isDated({ kinds, shape }: Candidate): boolean {
+  return kinds.some((kind, column) => kind === 'date' && shape.kinds[column] === 'date');
+}
+
+/** Whether the row lacks something that tells the records apart: a text, a date, or whatever precedes `column`. */
+function lacksIdentity({ cells, shape }: Candidate, column: number): boolean {
+  return shape.alwaysFilled.some(
+    (each) => cellAt(cells, each) === '' && (each < column || !isNumeric(shape.kinds[each])),
   );
 }
 
-/** A label alone makes no total: the row must also differ from the data, or hold the sum of the other rows. */
+/** Without a known label, a total holds the exact sum and has either no words or words out of place. */
+function isUnlabelledTotal(candidate: Candidate): boolean {
+  const { cells, kinds, shape } = candidate;
+  const firstNumber = kinds.findIndex(isNumeric);
+  const hasForeignLabel = shape.typed.some(
+    (column) => column < firstNumber && kinds[column] === 'text' && !standsForValue(cellAt(cells, column)),
+  );
+  const isBare = !kinds.includes('text') && lacksIdentity(candidate, firstNumber);
+  return (hasForeignLabel || isBare) && !isDated(candidate) && holds(isExactSum, candidate);
+}
+
+/** What a total may sum up. Below rows with labels like its own: all rows, the other rows, or the last group. */
+function summedGroups(rows: readonly Row[], column: number): (readonly Row[])[] {
+  const labelled = rows.map((row) => totalLabel(cellAt(row, column)) !== null);
+  if (!labelled.includes(true)) return [rows];
+  return [rows.filter((_, index) => !labelled[index]), rows.slice(labelled.lastIndexOf(true) + 1), rows];
+}
+
+function isLabelledTotal(candidate: Candidate, column: number): boolean {
+  const { cells, others, shape } = candidate;
+  const label = totalLabel(cells[column]);
+  const dated = isDated(candidate);
+  const isOutOfPlace = shape.kinds[column] === 'date' || (!dated && shape.typed.includes(column));
+  if (isOutOfPlace) return true;
+  // A label that full rows carry too is a category, as in a table of men, women and both.
+  if (others.some((row) => row[column] === cells[column] && !hasHole(row, shape))) return false;
+  if (label === 'certain') return true;
+
+  const isAnonymous = !dated && lacksIdentity(candidate, column);
+  if (isAnonymous && (label !== 'part' || cellAt(cells, 0) === '')) return true;
+
+  const groups = summedGroups(others, column);
+  const sumsUp = (relation: Relation): boolean =>
+    groups.some((rows) => holds(relation, { ...candidate, others: rows }));
+  if (dated) return label === 'whole' && sumsUp(isExactSum);
+  if (label === 'mean') return sumsUp(isRoundedMean);
+  return sumsUp(label === 'whole' || isAnonymous ? isRoundedSum : isExactSum);
+}
+
+/** A label that may be a name makes no total: the row must also differ from the records, or hold their sum. */
 export function isTotalRow(record: CsvRecord, others: readonly CsvRecord[], shape: Shape): boolean {
   const cells = record.cells.slice(0, shape.width);
   const kinds = cells.map(cellKind);
-  const numbers = kinds.flatMap((kind, column) => (isNumeric(kind) ? [column] : []));
-  if (numbers.length === 0) return false;
+  if (!kinds.some(isNumeric)) return false;
 
-  const dated = kinds.some((kind, column) => kind === 'date' && shape.kinds[column] === 'date');
-  const labels = cells.map((cell, column) => (kinds[column] === 'text' ? totalLabel(cell) : null));
-  const column = labels.findIndex((label) => label !== null);
-  const same = (left: string, right: string): boolean => left === right;
-  if (column < 0) {
-    const unlike =
-      shape.typed.some((typed) => kinds[typed] === 'text') || (hasHole(cells, shape) && !kinds.includes('text'));
-    return unlike && !dated && addsUp(cells, numbers, others, same);
-  }
-
-  const label = labels[column];
-  if (!dated && shape.typed.includes(column)) return true;
-  // A label that data rows carry too is a category, as in a table of men, women and both.
-  if (others.some((other) => other.cells[column] === cells[column] && !hasHole(other.cells, shape))) return false;
-  if (label === 'certain') return true;
-  if (dated) return label === 'whole' && addsUp(cells, numbers, others, same);
-  const lacksName = shape.alwaysFilled.some(
-    (each) => cellAt(cells, each) === '' && (each < column || !isNumeric(shape.kinds[each])),
+  const column = cells.findIndex((cell, each) => kinds[each] === 'text' && totalLabel(cell) !== null);
+  // A number before the label counts the rows, and 3 is the sum of 1 and 2 by chance.
+  const figures = kinds.flatMap((kind, each) =>
+    each > column && isNumeric(kind) && /[1-9]/.test(cells[each]) ? [each] : [],
   );
-  const standsAlone = label === 'whole' || kinds.filter((kind) => kind === 'text').length === 1;
-  return (lacksName && standsAlone) || addsUp(cells, numbers, others, label === 'whole' ? isNear : same);
+  const candidate = { cells, kinds, figures, others: others.map((other) => other.cells), shape };
+  return column < 0 ? isUnlabelledTotal(candidate) : isLabelledTotal(candidate, column);
 }
