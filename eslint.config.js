@@ -1,5 +1,6 @@
-const { readdirSync, existsSync } = require('node:fs');
+const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
+const globals = require('globals');
 const expo = require('eslint-config-expo/flat');
 
 /** What each folder that ships may import besides itself. */
@@ -24,7 +25,7 @@ const zones = [
     from: [...SHIPPED, ...TOOLING].filter((other) => other !== folder && !MAY_IMPORT[folder].includes(other)),
     message: 'Imports run downward. See docs/architecture.md.',
   })),
-  ...(existsSync('features') ? readdirSync('features') : []).map((feature) => ({
+  ...readdirSync(`${__dirname}/features`).map((feature) => ({
     target: `features/${feature}`,
     from: 'features',
     except: [feature],
@@ -48,6 +49,7 @@ const missingOnHermes = ['toSorted', 'groupBy'].map((property) => ({ property, m
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '**/expo-env.d.ts', '.cache/', 'android/', 'ios/', 'test-results/'] },
   expo,
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TESTS,

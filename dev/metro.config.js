@@ -1,9 +1,1 @@
-const { resolve } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [resolve(__dirname, '..')];
-// expo-sqlite runs in the browser as WebAssembly.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = require('../scripts/browserMetroConfig')(__dirname);

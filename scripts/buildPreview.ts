@@ -1,3 +1,3 @@
-import { runExpo } from './expo';
+import { exportForBrowser } from './expo';
 
-void runExpo(['export', '--platform', 'web', 'dev']);
+void exportForBrowser('dev');

@@ -17,3 +17,8 @@ export async function runExpo(args: string[], cwd?: string): Promise<void> {
   const [status] = await once(startExpo(args, { cwd }), 'exit');
   if (status !== 0) throw new Error(`expo ${args.join(' ')} failed.`);
 }
+
+/** Builds the project into its own dist/ folder. */
+export function exportForBrowser(project: string): Promise<void> {
+  return runExpo(['export', '--platform', 'web', project]);
+}

@@ -1,7 +1,7 @@
 import { serve } from '../../scripts/serve';
 
 export default async function servePreview() {
-  const { url, server } = await serve('dev/dist');
+  const { url, close } = await serve('dev');
   process.env.PREVIEW_URL ??= url;
-  return () => void server.close();
+  return close;
 }
