@@ -24,6 +24,7 @@ describe('lines above the table', () => {
     ],
     ['cleared rows', `,,\n,,\n${HEAD}${ROWS}`, 3],
     ['comments', `# till 4\n# a, b\n${HEAD}${ROWS}`, 3],
+    ['a comment as wide as the table', `# Saved by the till, on Monday, at noon\n${HEAD}${ROWS}`, 2],
     ['comments above commented headings', `# till 4\n# ${HEAD}${ROWS}`, 2],
     ['a separator setting', `sep=,\n${HEAD}${ROWS}`, 2],
     ['group headings', `Details,,Money\n${HEAD}${ROWS}`, 2],
@@ -49,6 +50,7 @@ describe('lines above the table', () => {
     ['an empty heading', `day,,amount\n${ROWS}`],
     ['duplicate headings over a row of words', 'name,score,score\nAnn,absent,sick\nBob,1,2\nCy,3,5\nDi,8,1\n'],
     ['a heading that is a number sign', '#,name,score\n1,Ann,5\n2,Bob,7\n'],
+    ['a heading that counts', '# of visits\n4\n7\n'],
     ['first rows with few values', 'day,a,b,c\n2026-01-01,,,\n2026-01-02,1,5,3\n2026-01-03,4,2,6\n2026-01-04,9,2,6\n'],
     ['a value with a comma under one heading', 'price\n1,5\n2,5\n3,5\n'],
     ['too few headings', 'a,b\n1,5,3,4\n5,6,2,8\n'],
@@ -94,6 +96,7 @@ describe('a second heading row', () => {
     ['a unit beside a word', 'part,mass\nname,kg\nBolt,2\nNut,1\nPin,5\n', 3],
     ['units with a multiplier', 'land,people,share\n,1000,%\nA,512,6.5\nB,77,8.5\nC,9,1.5\n', 3],
     ['dashes for no unit', 'a,b\n-,-\n1,5\n2,7\n', 3],
+    ['one such dash', `${HEAD},,-\n${ROWS}`, 3],
     ['column formats', 'site,day,flow\n15s,10d,8n\n7,2026-03-01,40\n7,2026-03-02,42\n7,2026-03-03,39\n', 3],
     ['a translation', 'town,men,women,homes\nOrt,Männer,Frauen,Häuser\nA,1,5,3\nB,4,2,6\nC,9,1,2\n', 3],
     [

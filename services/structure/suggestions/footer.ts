@@ -4,13 +4,14 @@ import { capitalised, lineList, listOf } from '../../text/phrases';
 import { evidence, isSetApart } from '../document';
 import { isFootnote, isUnlikeRows } from './footnote';
 import { markerOf } from './markers';
-import { cellAt, filledCount, repeats } from './shape';
+import { cellAt, filledCount, fitOf, repeats } from './shape';
 import type { Detector, Reading } from './suggestion';
 import { isSubtotalLabel, totalLabel } from './totalLabel';
 import { isTotalRow } from './totalRow';
 
 const MAX_LINES = 60;
-const MAX_TOTALS = 8;
+/** Each line with figures may cost a sum over the table. */
+const MAX_LINES_WITH_FIGURES = 12;
 const MAX_SURCHARGES = 3;
 
 interface Footer {
@@ -52,13 +53,15 @@ function findFooter(reading: Reading): Footer | null {
   const { filledRows: rows, shape } = reading;
   const kinds: string[] = [];
   let start = rows.length;
+  let withFigures = 0;
   for (let index = rows.length - 1; index > 0 && index >= rows.length - MAX_LINES; index--) {
     const kind = footerKind(reading, index);
     if (kind !== null) {
       kinds.unshift(kind);
       start = index;
     } else if (!isUnlikeRows(rows[index].cells, shape) && !followsSubtotal(reading, index)) break;
-    if (kinds.filter((each) => each === 'a total').length === MAX_TOTALS) break;
+    if (fitOf(rows[index].cells, shape).matching.some((column) => column > 0)) withFigures++;
+    if (withFigures === MAX_LINES_WITH_FIGURES) break;
   }
   return kinds.length > 0 ? { rows: rows.slice(start), last: rows[start - 1], kinds: [...new Set(kinds)] } : null;
 }

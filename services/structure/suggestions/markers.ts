@@ -2,31 +2,27 @@ import type { Row } from '../../table/table';
 
 export type Marker = 'comment' | 'separator setting' | 'code fence' | 'ruled line';
 
-const RULE = /^[-=_~ ]*$/;
+const FIRST_CHARACTERS = '#%/sS`-=_~';
 
-/** A line that is no data by its syntax alone. `#1,a,b` is a row, so a comment must differ from one. */
-export function markerOf(cells: Row, width: number): Marker | null {
+/** `#1,a,b` is a row and `# day,sum` holds headings, so a comment as wide as the table must read as a text. */
+function isComment(cells: Row, width: number): boolean {
   const [first] = cells;
-  switch (first[0]) {
-    case '#':
-    case '%':
-    case '/':
-      if (!/^(#|%|\/\/)/.test(first)) return null;
-      if (cells.length !== width) return /^#\d/.test(first) && cells.length > 1 ? null : 'comment';
-      return /^(#+|\/\/) \D/.test(first) && cells.slice(1).join('').trim() === '' ? 'comment' : null;
-    case 's':
-    case 'S':
-      return /^sep=.?$/i.test(cells.join('')) ? 'separator setting' : null;
-    case '`':
-      return first.startsWith('```') ? 'code fence' : null;
-    case '-':
-    case '=':
-    case '_':
-    case '~':
-      return RULE.test(first) && RULE.test(cells.join('')) && cells.some((cell) => cell.length > 2) && width > 1
-        ? 'ruled line'
-        : null;
-    default:
-      return null;
-  }
+  if (!/^(#|%|\/\/)/.test(first)) return false;
+  if (cells.length !== width) return cells.length === 1 || !/^#\d/.test(first);
+  const readsAsText = first.split(' ', 5).length === 5 || cells.slice(1).join('').trim() === '';
+  return /^(#+|\/\/) (?!of )\D/.test(first) && readsAsText;
+}
+
+function isRule(cells: Row): boolean {
+  return cells.every((cell) => /^[-=_~ ]*$/.test(cell)) && cells.some((cell) => cell.length > 2);
+}
+
+/** A line that is no data by its syntax alone. */
+export function markerOf(cells: Row, width: number): Marker | null {
+  const first = cells[0];
+  if (first === '' || !FIRST_CHARACTERS.includes(first[0])) return null;
+  if (isComment(cells, width)) return 'comment';
+  if (/^sep=.?$/i.test(first) && cells.slice(1).join('') === '') return 'separator setting';
+  if (first.startsWith('```')) return 'code fence';
+  return width > 1 && isRule(cells) ? 'ruled line' : null;
 }

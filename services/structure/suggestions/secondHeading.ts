@@ -45,7 +45,7 @@ function areHeadings(words: readonly string[], columns: readonly number[], shape
 function isSecondHeading(record: CsvRecord, below: readonly CsvRecord[], shape: Shape): boolean {
   const { cells } = record;
   // A dash stands for "no unit".
-  if (cells.length > 1 && cells.every((cell) => cell.trim() === '-'))
+  if (cells.length > 1 && cells.every((cell) => /^-?$/.test(cell.trim())))
     return !below.some((row) => repeats(row.cells, record));
 
   const { matching, clashing } = fitOf(cells, shape);
