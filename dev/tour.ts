@@ -39,7 +39,7 @@ export async function tour(app: Driver, stop: (name: string) => Promise<void>): 
   await app.addSource(sample('card-payments'), { name: 'Card payments' });
   await stop('grid');
   await sheet(/^Row 2:/, 'row');
-  await sheet('Amount', 'column');
+  await sheet('Date', 'column');
   await sheet('Details, rename or delete', 'source-details');
   await app.toggle('Pin first column');
   await app.tap('Search');

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../theme/theme';
 import { SIZE, SPACE } from '../../theme/tokens';
@@ -20,31 +20,44 @@ interface Props extends HeaderProps {
   children?: ReactNode;
 }
 
+/** The least height that holds the header, a field and the actions. */
+const ROOM_NEEDED = 280;
+
 export function Screen({ scrolls = true, actions, status, notices, children, ...header }: Props): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const [cramped, setCramped] = useState(false);
   const sides = { paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
-      <View style={[styles.header, sides, { paddingTop: top }]}>
-        <Header {...header} />
-      </View>
-      <View style={[styles.page, sides, !actions && { paddingBottom: bottom }]}>
-        {scrolls ? <ScrollArea fill>{children}</ScrollArea> : children}
-      </View>
-      {Boolean(actions) && (
-        <View style={[styles.footer, sides, { paddingBottom: bottom }]}>
-          <View style={styles.actions}>
-            {notices}
-            {Boolean(status) && (
-              <AppText aria-live="polite" kind="label" color="secondary" style={styles.status}>
-                {status}
-              </AppText>
-            )}
-            <ButtonRow>{actions}</ButtonRow>
-          </View>
+      {/* Where the keyboard leaves little room, as on a phone on its side, the actions make way for the field. */}
+      <View
+        style={styles.page}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setCramped(layout.height > 0 && layout.height < Math.min(ROOM_NEEDED * fontScale, height * 0.75))
+        }
+      >
+        <View style={[styles.header, sides, { paddingTop: top }]}>
+          <Header {...header} />
         </View>
-      )}
+        <View style={[styles.page, sides, !actions && { paddingBottom: bottom }]}>
+          {scrolls ? <ScrollArea fill>{children}</ScrollArea> : children}
+        </View>
+        {Boolean(actions) && !cramped && (
+          <View style={[styles.footer, sides, { paddingBottom: bottom }]}>
+            <View style={styles.actions}>
+              {notices}
+              {Boolean(status) && (
+                <AppText aria-live="polite" kind="label" color="secondary" style={styles.status}>
+                  {status}
+                </AppText>
+              )}
+              <ButtonRow>{actions}</ButtonRow>
+            </View>
+          </View>
+        )}
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -44,7 +44,12 @@ export function Button({
       style={[styles.button, styles[size], { backgroundColor: colors[ground] }]}
     >
       {icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />}
-      <AppText kind={compact ? 'control' : 'card'} color={ink} style={styles.label}>
+      <AppText
+        kind={compact ? 'control' : 'card'}
+        color={ink}
+        maxFontSizeMultiplier={size === 'stacked' ? 1.4 : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Tappable>
@@ -65,10 +70,11 @@ const styles = StyleSheet.create({
   },
   main: { minHeight: SIZE.mainAction },
   stacked: {
+    flexBasis: 0,
     minHeight: SIZE.mainAction,
     flexDirection: 'column',
     gap: 2,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.group,
   },
   regular: { minHeight: SIZE.button },

@@ -45,8 +45,8 @@ export function SummaryStrip({ items }: { items: readonly SummaryItem[] }): Reac
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: SPACE.sm },
-  item: { flex: 1, minHeight: 44, justifyContent: 'center', gap: 2, paddingHorizontal: 2 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, paddingHorizontal: 0, paddingVertical: SPACE.sm },
+  item: { flexGrow: 1, minWidth: '33%', minHeight: 44, justifyContent: 'center', gap: 2, paddingHorizontal: 2 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.hairline },
   centred: { textAlign: 'center' },
 }));

@@ -28,6 +28,15 @@ test('a screen reader can move a column', async () => {
   expect(device.shared[0].text).toMatch(/^amount,shop\r\n3.20,Bakery/);
 });
 
+test('the actions make way where the keyboard leaves too little room for a field', async () => {
+  await openShaping();
+  const leave = (height) => fireEvent(screen.getByText('Shaping'), 'layout', { nativeEvent: { layout: { height } } });
+  leave(180);
+  expect(screen.queryByText('Preview')).toBeNull();
+  leave(800);
+  expect(control('Preview')).toBeTruthy();
+});
+
 test('a name that is empty or taken is an inline error that blocks Preview', async () => {
   await openShaping();
   for (const [name, error] of [
