@@ -45,5 +45,8 @@ export function protectionView({ table, plan }: Result, protecting: boolean): Pr
   const { example } = amounts[columns.indexOf(uncleaned[0])];
   const message = `Amounts such as ${quoted(example)} would get one, and a spreadsheet would read them as text. As plain numbers they need none.`;
   const change = { cleaning: withCleanNumbers(plan.cleaning, uncleaned) };
-  return { summary, advice: [{ col: uncleaned[0], message, cure: { label: 'Clean numbers', change } }] };
+  return {
+    summary,
+    advice: [{ col: uncleaned[0], message, cure: { label: 'Clean numbers', change }, lasting: false }],
+  };
 }

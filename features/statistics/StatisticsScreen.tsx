@@ -20,7 +20,15 @@ import { selectRows, type Selection } from '../../services/statistics/selection'
 import { capitalised } from '../../services/text/phrases';
 import { excerpt } from '../../services/text/visible';
 import { CureOffer } from './components/CureOffer';
-import { choicesFor, firstColumn, frozenReport, statisticsView, type Choices, type Results } from './statisticsModel';
+import {
+  choicesFor,
+  firstColumn,
+  frozenReport,
+  planCaveats,
+  statisticsView,
+  type Choices,
+  type Results,
+} from './statisticsModel';
 
 function Statistics({ source, plan, table, label }: Subject): ReactElement {
   const asked = useLocalSearchParams<{ column?: string }>().column;
@@ -29,7 +37,11 @@ function Statistics({ source, plan, table, label }: Subject): ReactElement {
   const { save } = useLibraryActions();
   const [choices, setChoices] = useState(() => choicesFor(firstColumn(table, asked), plan));
   const [naming, setNaming] = useState(false);
-  const { mode, separator, question, outcome } = useMemo(() => statisticsView(table, choices), [table, choices]);
+  const caveats = useMemo(() => planCaveats(source, plan), [source, plan]);
+  const { mode, separator, question, outcome } = useMemo(
+    () => statisticsView(table, choices, caveats),
+    [table, choices, caveats],
+  );
   const results = 'figures' in outcome ? outcome : null;
   const columnName = table.headers[choices.column];
   const change = (changed: Partial<Choices>): void => setChoices({ ...choices, ...changed });

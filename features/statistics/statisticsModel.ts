@@ -44,7 +44,12 @@ export interface StatisticsView {
   outcome: Results | { refusal: string } | { waitingFor: string };
 }
 
-export function statisticsView(table: Table, choices: Choices): StatisticsView {
+/** What the shaping left out or read doubtfully, which figures from its result must say. */
+export function planCaveats(source: Table, plan: Plan | null): string[] {
+  return (plan ? adviseOn(source, plan) : []).filter(({ lasting }) => lasting).map(({ message }) => message);
+}
+
+export function statisticsView(table: Table, choices: Choices, caveats: readonly string[]): StatisticsView {
   const cells = columnCells(table.rows, choices.column);
   const mode = choices.mode ?? provenMode(cells);
   const evidence = separatorEvidence(mode === 'decimal' ? cells : []);
@@ -56,7 +61,9 @@ export function statisticsView(table: Table, choices: Choices): StatisticsView {
 
   const reading = { mode, separator: separator ?? '.', clean: choices.clean };
   const analysis = analyseColumn(cells, reading, evidence);
-  return { ...view, outcome: 'refusal' in analysis ? analysis : { ...analysis, reading } };
+  if ('refusal' in analysis) return { ...view, outcome: analysis };
+  const notes = [...new Set([...analysis.figures.notes, ...caveats])];
+  return { ...view, outcome: { ...analysis, figures: { ...analysis.figures, notes }, reading } };
 }
 
 export function frozenReport(
@@ -66,7 +73,6 @@ export function frozenReport(
   columnName: string,
   { figures, reading }: Results,
 ): Omit<Report, keyof Stamp> {
-  const caveats = plan ? adviseOn(source, plan).map(({ message }) => message) : [];
   return {
     ...figures,
     title,
@@ -75,6 +81,5 @@ export function frozenReport(
     mode: reading.mode,
     decimalSep: reading.separator,
     steps: plan ? describePlan(plan, source.headers) : [],
-    notes: [...new Set([...figures.notes, ...caveats])],
   };
 }

@@ -32,3 +32,16 @@ test('a text sort of day-first dates offers to rewrite them', () => {
 test('a text sort of names or ISO dates needs no advice', () => {
   expect([advise(['b', 'a'], { sort }), advise(['2026-03-13', ''], { sort })]).toEqual([[], []]);
 });
+
+test('a recipe’s date order that the file contradicts is pointed out, with the right one', () => {
+  const [{ message, cure }] = advise(['03/04/2026', '03/24/2026'], {
+    cleaning: [{ kind: 'dates', col: 0, order: 'dmy' }],
+  });
+  expect(message).toMatch('written as month, day, year');
+  expect(cure.change).toEqual({ cleaning: [{ kind: 'dates', col: 0, order: 'mdy' }] });
+});
+
+test('switching the separator keeps the meaning of the filter’s number', () => {
+  const above = { match: 'all', conditions: [condition(0, 'gt', '1.5', 'decimal')] };
+  expect(advise(['2,25'], { filter: above, decimalSep: '.' })[0].cure.change.filter.conditions[0].value).toBe('1,5');
+});
