@@ -17,7 +17,9 @@ function remembered<Value>(compute: (trim: boolean) => Value): (trim: boolean) =
 
 export function openDocument(text: string, delimiter: Delimiter): CsvDocument {
   const parse = remembered((trim) => parseCsv(text, delimiter, trim));
-  const content = remembered((trim) => parse(trim).records.filter(({ cells }) => !isEmptyRow(cells)));
+  const content = remembered((trim) =>
+    parse(trim).records.filter(({ cells, start, end }) => start < end && !isEmptyRow(cells)),
+  );
   return { text, delimiter, parse, content };
 }
 

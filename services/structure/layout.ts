@@ -30,7 +30,7 @@ function commonestWidth(records: readonly CsvRecord[]): number {
   return best;
 }
 
-export function findLayout(document: CsvDocument, options: ReadingOptions): Layout {
+function layOut(document: CsvDocument, options: ReadingOptions): Layout {
   const { records } = document.parse(options.trimValues);
   const startLine = options.startLine ?? 1;
   const top = records.findIndex((record) => record.line >= startLine && !isBlankLine(document, record));
@@ -68,4 +68,13 @@ function lastIndex(records: readonly CsvRecord[], matches: (record: CsvRecord) =
   let index = records.length - 1;
   while (index >= 0 && !matches(records[index])) index--;
   return index;
+}
+
+const layouts = new WeakMap<CsvDocument, Record<string, Layout>>();
+
+/** Import, the detectors and review all ask for the same few layouts, so each is made once per document. */
+export function findLayout(document: CsvDocument, options: ReadingOptions): Layout {
+  const made = layouts.get(document) ?? {};
+  layouts.set(document, made);
+  return (made[JSON.stringify(options)] ??= layOut(document, options));
 }

@@ -1,6 +1,6 @@
 import type { Row } from '../table/table';
 import { countOf, formatCount, listOf, quoted } from '../text/phrases';
-import { evidence, type CsvDocument, type RawLine } from './document';
+import { evidence, rawText, type CsvDocument, type RawLine } from './document';
 import { repairHeadings } from './headings';
 import type { Layout } from './layout';
 
@@ -71,6 +71,7 @@ function headingProblems(document: CsvDocument, { heading, body, width }: Layout
 }
 
 const ROWS_NAMED = 3;
+const NUMBER_WITH_COMMA = /(?:^|,)([-$€£]{0,2}\d{1,9},(?:\d\d|\d{3}(?:\.\d\d)?))(?:,|$)/;
 
 function rowProblem(document: CsvDocument, { body, width }: Layout, kind: 'short' | 'long'): Problem[] {
   const records = body.filter(({ cells }) => (kind === 'short' ? cells.length < width : cells.length > width));
@@ -89,8 +90,11 @@ function rowProblem(document: CsvDocument, { body, width }: Layout, kind: 'short
     const outcome = 'Padded, a short row keeps its values and ends in empty cells.';
     return [{ ...found, reason: 'Short rows', outcome, repair: 'padRows' }];
   }
-  const outcome =
-    'An extra value has no column, and Rowloupe never drops one. Check the delimiter and the reading options, or put quotes around a value that holds the delimiter.';
+  const split = document.delimiter === ',' && NUMBER_WITH_COMMA.exec(rawText(document, records[0]));
+  const remedy = split
+    ? `If ${quoted(split[1])} is one number, it needs quotes, or the file needs another delimiter.`
+    : 'Check the delimiter and the reading options, or put quotes around a value that holds the delimiter.';
+  const outcome = `An extra value has no column, and Rowloupe never drops one. ${remedy}`;
   return [{ ...found, reason: 'Long rows', outcome, repair: null }];
 }
 

@@ -164,3 +164,8 @@ test('any text is either blocked or an even table', () => {
     { numRuns: 1000 },
   );
 });
+
+test.each(['1203,20', '$1,200.50'])('a long row from the unquoted number %s names it', (number) => {
+  const { problems } = reviewDocument(openDocument(`shop,sum\nKiosk,${number}`, ','), {}, NO_REPAIRS);
+  expect(problems[0].outcome).toContain(`If "${number}" is one number`);
+});
