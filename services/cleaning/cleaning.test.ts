@@ -15,6 +15,7 @@ describe('cleaning numbers', () => {
 
   test.each([
     ['plain numbers', ['007', '+5', ' 1.50 ']],
+    ['a foreign amount among bare ones', ['10.00', '20.00', '4.00', '¥5000']],
     ['mixed currencies', ['$5', '€7']],
     ['mixed units', ['5 kg', '700 g']],
     ['a unit that few values have', ['5', '7', '9 lb']],

@@ -18,9 +18,13 @@ function commonUnit(amounts: readonly (Amount | null)[], values: number): string
   const units = unitsOf(amounts);
   if (units.length !== 1) return '';
   const [unit] = units;
-  if (isCurrency(unit)) return unit;
-
   const carriers = amounts.filter((amount) => amount?.unit === unit).length;
+  if (isCurrency(unit)) {
+    // A few signs among many bare amounts mark the exceptions: payments in a foreign currency.
+    const bare = amounts.filter((amount) => amount?.unit === '' && /[1-9]/.test(amount.plain)).length;
+    return carriers * 2 >= bare ? unit : '';
+  }
+
   const hasBareNumbers = amounts.some((amount) => amount?.unit === '');
   if (hasBareNumbers && unit.split(' ').some(mayScale)) return '';
   return carriers * 2 > values || (unit === '%' && !hasBareNumbers) ? unit : '';

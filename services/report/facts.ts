@@ -14,7 +14,7 @@ export interface Fact {
 export const COUNTS = ['total', 'valid', 'zero', 'empty', 'invalid', 'distinct'] as const;
 
 export function headlineFacts(figures: Figures, separator: Separator): Fact[] {
-  const caveat = figures.invalid > 0 ? coverage(figures) : undefined;
+  const caveat = figures.invalid > 0 ? coverage(figures) : figures.flaws.length > 0 ? 'May be partial' : undefined;
   return [
     { label: 'Sum', value: showDecimal(figures.sum, separator), caveat },
     { label: 'Mean', value: showDecimal(figures.mean, separator), caveat },

@@ -60,7 +60,8 @@ function sample(report: Report): Markup {
 
 /** The report as a page to print. It runs no script and loads nothing. */
 export function reportHtml(report: Report, cssMargins: boolean): string {
-  const { mode, decimalSep, steps, notes } = report;
+  const { mode, decimalSep, steps } = report;
+  const notes = [...report.flaws, ...report.notes];
   return html`<!doctype html>
     <html lang="en">
       <head>

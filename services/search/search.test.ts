@@ -5,6 +5,7 @@ const { rows } = tableOf('a|b', 'Café|1.5', 'ΟΔΟΣ|İzmir', 'x|CAFÉ', 'ca|f
 
 test.each([
   ['café', [0, 2]],
+  ['cafe', [0, 2]],
   ['οδος', [1]],
   ['izmir', [1]],
   ['.', [0]],

@@ -5,12 +5,17 @@ import { startOf } from '../text/visible';
 /** Joins cells so that no match spans two. A search field cannot hold a line break. */
 const BETWEEN_CELLS = '\n';
 
-/** A search over every cell that ignores case and returns row indexes. It folds the rows once, when first used. */
+/** Drops case and the accents of Latin letters, and keeps the text's length. */
+function fold(text: string): string {
+  return foldCase(text).replace(/[\u00e0-\u024f\u1e00-\u1eff]/g, (letter) => letter.normalize('NFD')[0]);
+}
+
+/** A search over every cell that returns row indexes. It folds the rows once, when first used. */
 export function searcher(rows: readonly Row[]): (query: string) => number[] {
   let folded: string[] | undefined;
   return (query) => {
-    folded ??= rows.map((row) => foldCase(row.join(BETWEEN_CELLS)));
-    const wanted = foldCase(query);
+    folded ??= rows.map((row) => fold(row.join(BETWEEN_CELLS)));
+    const wanted = fold(query);
     const found: number[] = [];
     folded.forEach((row, index) => row.includes(wanted) && found.push(index));
     return found;
@@ -18,7 +23,7 @@ export function searcher(rows: readonly Row[]): (query: string) => number[] {
 }
 
 export function matchingColumn(row: Row, query: string): number | undefined {
-  return [...row.keys()].find((column) => foldCase(row[column]).includes(foldCase(query)));
+  return [...row.keys()].find((column) => fold(row[column]).includes(fold(query)));
 }
 
 const LEAD_IN = 8;
@@ -28,8 +33,8 @@ const LEAD_IN = 8;
  * `room` characters, the text starts just before it, so that it shows.
  */
 export function splitAtMatches(cell: string, query: string, room: number): string[] {
-  const folded = foldCase(cell);
-  const wanted = foldCase(query);
+  const folded = fold(cell);
+  const wanted = fold(query);
   let match = wanted === '' ? -1 : folded.indexOf(wanted);
   const start = match > LEAD_IN && match + wanted.length > room ? startOf(cell, match - LEAD_IN).length : 0;
   const pieces: string[] = [];

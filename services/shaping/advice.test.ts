@@ -45,3 +45,10 @@ test('switching the separator keeps the meaning of the filter’s number', () =>
   const above = { match: 'all', conditions: [condition(0, 'gt', '1.5', 'decimal')] };
   expect(advise(['2,25'], { filter: above, decimalSep: '.' })[0].cure.change.filter.conditions[0].value).toBe('1,5');
 });
+
+test('a day-first bound on ISO dates is pointed out', () => {
+  const since = { match: 'all', conditions: [condition(0, 'ge', '01/02/2026')] };
+  expect(advise(['2026-03-13'], { filter: since })).toMatchObject([
+    { weight: 'flaw', message: expect.stringMatching('"01/02/2026" must be typed') },
+  ]);
+});

@@ -3,6 +3,7 @@ import { DATE_ORDER_NAMES } from '../cleaning/dates';
 import type { Separator } from '../decimal/grammar';
 import { columnCells, type Row } from '../table/table';
 import { quoted } from '../text/phrases';
+import type { Filter } from './filter';
 
 export type CleaningStep = Cleaning & { readonly col: number };
 
@@ -15,6 +16,17 @@ export function cleanRows(rows: readonly Row[], steps: readonly CleaningStep[], 
     });
   }
   return copies;
+}
+
+/** A date typed as its column writes them is rewritten along with the column. */
+export function cleanFilter(filter: Filter, steps: readonly CleaningStep[]): Filter {
+  const conditions = filter.conditions.map((condition) => {
+    const step = steps.find(({ kind, col }) => kind === 'dates' && col === condition.col);
+    return step && condition.mode === 'text'
+      ? { ...condition, value: cleanColumn([condition.value], step, '.').cells[0] }
+      : condition;
+  });
+  return { ...filter, conditions };
 }
 
 /** The steps with "Clean numbers" on each of the columns. A column has one cleaning step at most. */

@@ -26,21 +26,23 @@ export function numberAdvice(source: Table, plan: Plan, col: number): Advice[] {
   const cells = step ? cleanColumn(typed, step, separator).cells : typed;
   const evidence = separatorEvidence(typed);
   const note = readingNote(evidence, separator);
-  const notes = note ? [{ col, message: note, cure: null, lasting: true }] : [];
+  const other = { label: cureLabel('other-separator', separator), change: switchedFrom(separator, plan) };
+  const notes: Advice[] = note ? [{ col, message: note, cure: other, weight: 'note' }] : [];
   const { invalidRows } = readNumbers(cells, separator);
   if (invalidRows.length === 0) return notes;
 
   const diagnosis = diagnose(cells, separator, evidence);
   const cause =
     diagnosis?.message ?? `See ${quoted(cells[invalidRows[0]])} in row ${invalidRows[0] + 1} of the source.`;
-  const change =
-    diagnosis?.cure === 'clean' ? { cleaning: withCleanNumbers(plan.cleaning, [col]) } : switchedFrom(separator, plan);
+  const clean = { label: cureLabel('clean', separator), change: { cleaning: withCleanNumbers(plan.cleaning, [col]) } };
+  const decides =
+    plan.totals?.of === col || plan.filter.conditions.some((each) => each.col === col && each.mode === 'decimal');
+  const contradicted = evidence.kind === 'proven' && evidence.separator !== separator;
   const invalid: Advice = {
     col,
     message: `${countOf(invalidRows.length, 'cell')} in ${quoted(source.headers[col])} cannot be compared or added. ${cause}`,
-    cure: diagnosis?.cure ? { label: cureLabel(diagnosis.cure, separator), change } : null,
-    lasting:
-      plan.totals?.of === col || plan.filter.conditions.some((each) => each.col === col && each.mode === 'decimal'),
+    cure: diagnosis?.cure ? { clean, 'other-separator': other }[diagnosis.cure] : null,
+    weight: decides || contradicted ? 'flaw' : 'remark',
   };
   return [invalid, ...notes];
 }

@@ -40,3 +40,8 @@ export function numberColumns({ cleaning, filter, sort, totals }: Plan): number[
   const summed = totals?.of ?? null;
   return [...new Set([...steps.map((step) => step.col), ...(summed === null ? [] : [summed])])];
 }
+
+/** The source columns that reach the result, as they are or through its totals. */
+export function outputIndexes({ columns, totals }: Plan): number[] {
+  return [...columns.map(({ sourceIndex }) => sourceIndex), ...(totals ? [totals.by, totals.of ?? totals.by] : [])];
+}

@@ -103,3 +103,17 @@ test('no operation changes its source', () => {
     ),
   );
 });
+
+test.each(['01/02/2026', '2026-02-01'])('a filter on rewritten dates understands the bound %s', (bound) => {
+  const source = tableOf('day', '28/01/2026', '03/02/2026', '15/12/2025');
+  const steps = {
+    cleaning: [{ kind: 'dates', col: 0, order: 'dmy' }],
+    filter: { match: 'all', conditions: [condition(0, 'ge', bound)] },
+  };
+  expect(runPlan(source, { ...blankPlan(['day']), ...steps }).table.rows).toEqual([['2026-02-03']]);
+});
+
+test('rows whose totalled amounts differ are no duplicates, even with that column unticked', () => {
+  const { table } = runPlan(SOURCE, { ...PLAN, totals: { by: 0, byMonth: false, of: 1, order: 'highest' } });
+  expect(table.rows[0].slice(0, 3)).toEqual(['Kiosk', '2', '2199,5']);
+});

@@ -1,10 +1,11 @@
-import { provenDateOrder } from '../cleaning/dates';
+import { isDate, isoMonth, provenDateOrder } from '../cleaning/dates';
 import type { Mode } from '../decimal/grammar';
-import { columnKind, provenMode } from '../profile/kind';
+import { columnKind, provenMode, type Kind } from '../profile/kind';
 import { likelyAmountColumn } from '../profile/likelyColumn';
 import { columnCells, type Table } from '../table/table';
 import type { CleaningStep } from './clean';
 import type { Condition, Filter } from './filter';
+import type { Plan } from './plan';
 import { MAX_SORT_KEYS, type SortKey } from './sort';
 import type { Totals } from './totals';
 
@@ -47,8 +48,31 @@ export function likelyCleaning(table: Table, kind: CleaningStep['kind'], free: r
   return startCleaning(table, kind, likely ?? free[0]);
 }
 
-export function startTotals(table: Table): Totals {
-  const columns = [...table.headers.keys()];
-  const by = columns.find((col) => columnKind(columnCells(table.rows, col)) === 'text') ?? 0;
-  return { by, byMonth: false, of: likelyAmountColumn(table, columns) ?? null, order: 'name' };
+function firstOfKind({ headers, rows }: Table, kind: Kind): number | undefined {
+  return [...headers.keys()].find((col) => columnKind(columnCells(rows, col)) === kind);
+}
+
+type Totalling = Pick<Plan, 'totals' | 'cleaning'>;
+
+/** Totals by a column: by month where it holds dates, which are rewritten first if they need it. */
+export function withTotalsBy(
+  { totals, cleaning }: Totalling,
+  table: Table,
+  by: number = firstOfKind(table, 'text') ?? 0,
+): Totalling {
+  const cells = columnCells(table.rows, by);
+  const byMonth = columnKind(cells) === 'date' && cells.some(isDate);
+  const rewrite = byMonth && cleaning.every(({ col }) => col !== by) && !cells.some(isoMonth);
+  const of = likelyAmountColumn(table, freeColumns(table, [{ col: by }])) ?? null;
+  return {
+    totals: { of, order: 'name', ...totals, by, byMonth },
+    cleaning: rewrite ? [...cleaning, startCleaning(table, 'dates', by)] : cleaning,
+  };
+}
+
+/** Turns grouping by month on, and moves it to a column of dates if it is on none. */
+export function withMonths(totals: Totals, cleaning: Plan['cleaning'], table: Table): Totalling {
+  const onDates = columnKind(columnCells(table.rows, totals.by)) === 'date';
+  const by = onDates ? totals.by : (firstOfKind(table, 'date') ?? totals.by);
+  return { ...withTotalsBy({ totals, cleaning }, table, by), totals: { ...totals, by, byMonth: true } };
 }

@@ -13,7 +13,7 @@ export type GroupOrder = (typeof GROUP_ORDERS)[number];
 
 export const GROUP_ORDER_NAMES: Record<GroupOrder, string> = {
   rows: 'in row order',
-  name: 'by name',
+  name: 'by name or month',
   highest: 'highest first',
   lowest: 'lowest first',
 };

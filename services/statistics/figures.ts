@@ -14,6 +14,8 @@ export interface Figures extends Summary, Spread {
   readonly mean: string;
   readonly sampleValues: readonly string[];
   readonly notes: readonly string[];
+  /** How the shaping that made the column may have left values out. */
+  readonly flaws: readonly string[];
 }
 
 export interface ColumnReading {
@@ -84,6 +86,7 @@ export function analyseColumn(
       ...spreadOf(values, sum),
       sampleValues: cells.slice(0, SAMPLE_VALUES),
       notes: notes.filter((note) => note !== null),
+      flaws: [],
     },
     cells,
     diagnosis,

@@ -23,7 +23,7 @@ const MIGRATIONS: readonly string[] = [
      id TEXT PRIMARY KEY NOT NULL, createdAt TEXT, title TEXT, sourceName TEXT, columnName TEXT, mode TEXT,
      decimalSep TEXT, total TEXT, empty TEXT, invalid TEXT, zero TEXT, valid TEXT, "distinct" TEXT, sum TEXT,
      mean TEXT, min TEXT, max TEXT, q1 TEXT, median TEXT, q3 TEXT, stdDev TEXT, histogram TEXT, topValues TEXT,
-     sampleValues TEXT, notes TEXT, steps TEXT
+     sampleValues TEXT, notes TEXT, flaws TEXT, steps TEXT
    );
    CREATE TABLE settings (id TEXT PRIMARY KEY NOT NULL, value TEXT);`,
 ];

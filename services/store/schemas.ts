@@ -92,7 +92,7 @@ export const reportSchema = v.object({
   ...v.entriesFromList(['sum', 'mean', 'min', 'max', 'q1', 'median', 'q3', 'stdDev'], text),
   histogram: v.array(v.object({ from: text, to: text, count })),
   topValues: v.array(v.object({ value: text, count })),
-  ...v.entriesFromList(['sampleValues', 'notes', 'steps'], texts),
+  ...v.entriesFromList(['sampleValues', 'notes', 'flaws', 'steps'], texts),
 });
 
 /** A setting that is missing or damaged has its default. */

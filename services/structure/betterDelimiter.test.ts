@@ -6,6 +6,7 @@ const hint = (text, delimiter) => betterDelimiter(openDocument(text, delimiter))
 describe('another delimiter', () => {
   test.each([
     ['semicolons', 'a;b\n1;2\n3;4\n', ',', ';'],
+    ['one column of decimal commas', 'v\n1,5\n2\n', ',', ';'],
     ['semicolons between decimal commas', '1,5;2,5\n3,5;4,5\n', ',', ';'],
     ['a statement between balances', 'Old;1,00\nday;shop;sum\n1;A;2,00\n2;B;3,00\nNew;6,00\n', ',', ';'],
     ['Tabs', 'a\tb\n1\t2\n', ',', '\t'],

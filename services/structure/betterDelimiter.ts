@@ -1,6 +1,6 @@
 import { DELIMITER_NAMES, DELIMITERS, type Delimiter } from '../csv/delimiter';
 import type { CsvRecord } from '../csv/parse';
-import { cellKind } from '../profile/kind';
+import { cellKind, sampleOf } from '../profile/kind';
 import { openDocument, rawText, type CsvDocument } from './document';
 import { dataRows } from './suggestions/shape';
 
@@ -56,6 +56,12 @@ function sampleText(document: CsvDocument): string {
   return document.text.substring(start, start + SAMPLE_LENGTH);
 }
 
+function isColumnOfCommaNumbers(document: CsvDocument): boolean {
+  const lines = document.content(false);
+  if (lines[0]?.cells.length !== 1 || lines.every(({ cells }) => cells.length === 1)) return false;
+  return sampleOf(lines.slice(1), 20).every((record) => cellKind(rawText(document, record)) === 'number');
+}
+
 /** Another delimiter, where it clearly fits better. The user decides whether to switch. */
 export function betterDelimiter(document: CsvDocument): DelimiterHint | null {
   const chosen = document.delimiter;
@@ -65,6 +71,13 @@ export function betterDelimiter(document: CsvDocument): DelimiterHint | null {
     return { delimiter: declared, message: `Line 1 says that the delimiter is ${DELIMITER_NAMES[declared]}.` };
 
   const sample = sampleText(document);
+  if (chosen === ',' && isColumnOfCommaNumbers(document)) {
+    return {
+      delimiter: ';',
+      message:
+        'This seems to be one column of numbers with commas in them. Semicolon as the delimiter keeps them whole.',
+    };
+  }
   const [best] = RAREST_FIRST.filter((other) => other !== chosen && sample.includes(other))
     .map((other) => splitBy(sample, other, chosen))
     .filter(makesTable)

@@ -1,4 +1,5 @@
 import type { Row } from '../table/table';
+import { freeName } from '../text/phrases';
 
 export function positionalHeading(index: number): string {
   return `Column ${index + 1}`;
@@ -10,9 +11,7 @@ export function repairHeadings(headers: Row): string[] {
   const taken = new Set(trimmed);
   return trimmed.map((header, index) => {
     if (header !== '' && trimmed.indexOf(header) === index) return header;
-    const base = header || positionalHeading(index);
-    let name = base;
-    for (let copy = 2; taken.has(name); copy++) name = `${base} (${copy})`;
+    const name = freeName(header || positionalHeading(index), taken);
     taken.add(name);
     return name;
   });

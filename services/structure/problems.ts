@@ -1,5 +1,5 @@
 import type { Row } from '../table/table';
-import { countOf, formatCount, listOf, quoted } from '../text/phrases';
+import { countOf, listOf, quoted } from '../text/phrases';
 import { evidence, rawText, type CsvDocument, type RawLine } from './document';
 import { repairHeadings } from './headings';
 import type { Layout } from './layout';
@@ -81,7 +81,7 @@ function rowProblem(document: CsvDocument, { body, width }: Layout, kind: 'short
     .map(
       (record) => `row ${body.indexOf(record) + 1} (line ${record.line}) has ${countOf(record.cells.length, 'cell')}`,
     );
-  if (records.length > ROWS_NAMED) places.push(`${formatCount(records.length - ROWS_NAMED)} more`);
+  if (records.length > ROWS_NAMED) places.push(countOf(records.length - ROWS_NAMED, 'more row'));
   const found = {
     message: `${countOf(records.length, 'row is', 'rows are')} too ${kind} for the ${countOf(width, 'column')}: ${listOf(places)}.`,
     evidence: evidence(document, records),

@@ -169,3 +169,10 @@ test.each(['1203,20', '$1,200.50'])('a long row from the unquoted number %s name
   const { problems } = reviewDocument(openDocument(`shop,sum\nKiosk,${number}`, ','), {}, NO_REPAIRS);
   expect(problems[0].outcome).toContain(`If "${number}" is one number`);
 });
+
+test('the dated balance rows of a statement are both questioned', () => {
+  const payments = '02/03/2026,Bakery,-10.00\n03/03/2026,Garage,-20.00\n04/03/2026,Kiosk,-5.00\n';
+  const text = `day,what,sum\n01/03/2026,Balance brought forward,1000.00\n${payments}31/03/2026,Balance carried forward,965.00`;
+  const { suggestions } = reviewDocument(openDocument(text, ','), {}, NO_REPAIRS);
+  expect(answerAll(suggestions, 'yes')).toEqual({ skipLines: [2], lastDataLine: 5 });
+});

@@ -11,6 +11,13 @@ import { findProblems, type Problem, type Repairs } from './problems';
 import { suggest } from './suggestions/suggest';
 import { answerAll, verdictOn, type Suggestion } from './suggestions/suggestion';
 
+/** A document with what the user has decided about it so far. */
+export interface ReviewProgress {
+  readonly document: CsvDocument;
+  readonly answers: Answers;
+  readonly repairs: Repairs;
+}
+
 /** All that Structure Review shows for one set of answers and repairs. */
 export interface Review {
   readonly options: ReadingOptions;

@@ -4,9 +4,9 @@ import type { Row } from '../../table/table';
 import { capitalised, countOf, lineList, listOf } from '../../text/phrases';
 import { evidence } from '../document';
 import { markerOf } from './markers';
-import { labelOf, repeats, type Shape } from './shape';
+import { hasHole, labelOf, repeats, type Shape } from './shape';
 import type { Detector, Reading } from './suggestion';
-import { isSubtotalLabel, totalLabel } from './totalLabel';
+import { isBalanceLabel, isSubtotalLabel, totalLabel } from './totalLabel';
 import { isTotalRow } from './totalRow';
 
 const KEY_COLUMNS = 4;
@@ -26,11 +26,15 @@ function groupAbove(body: readonly CsvRecord[], index: number): CsvRecord[] {
   return body.slice(start, index);
 }
 
-function interruption({ layout, shape }: Reading, record: CsvRecord, index: number): string | null {
+function interruption({ layout, options, shape }: Reading, record: CsvRecord, index: number): string | null {
   const { cells } = record;
   const marker = markerOf(cells, layout.width);
   if (marker) return `a ${marker}`;
   if (repeats(cells, layout.heading)) return 'the headings again';
+
+  // In a ledger the opening balance is an entry like any other. A statement also ends with one.
+  if (index === 0 && options.lastDataLine !== null && cells.some(isBalanceLabel) && !hasHole(cells, shape))
+    return 'an opening balance';
 
   const label = labelOf(cells);
   if (isSubtotalLabel(label) && shape.typed.length > 0) return 'a total';

@@ -6,8 +6,8 @@ export type TotalLabel = 'certain' | 'whole' | 'mean' | 'part';
 
 const CERTAIN = new Set(
   (
-    'totals|subtotal|subtotals|sub-total|sub total|grand total|overall total|closing balance|ending balance|' +
-    'summe|gesamt|gesamtsumme|gesamtbetrag|gesamtergebnis|insgesamt|zwischensumme|endsumme|anfangssaldo|endsaldo|schlusssaldo|' +
+    'totals|subtotal|subtotals|sub-total|sub total|grand total|overall total|' +
+    'summe|gesamt|gesamtsumme|gesamtbetrag|gesamtergebnis|insgesamt|zwischensumme|endsumme|' +
     'totaux|total général|sous-total|total general|total geral|totales|totais|totale|totali|totale complessivo|' +
     'totaal|eindtotaal|subtotaal|totalt|i alt|yhteensä|ogółem|łącznie|celkem|spolu|összesen|ukupno|' +
     'toplam|genel toplam|σύνολο|итого|итог|всего|разом|всього|общо|المجموع|الإجمالي|إجمالي|סה"כ|סה״כ|कुल|รวม|' +
@@ -28,6 +28,13 @@ export function isSubtotalLabel(cell: string): boolean {
   return SUBTOTAL.test(cell);
 }
 
+const BALANCE =
+  /^((opening|beginning|starting|previous|closing|ending) balance|balance (brought|carried) forward|(anfangs|end|schluss)saldo|(alter|neuer) (saldo|kontostand)|(saldo|solde) (inicial|initial|iniziale|anterior|finale?))\b/i;
+
+export function isBalanceLabel(cell: string): boolean {
+  return BALANCE.test(cell.trim());
+}
+
 /** Scripts that put no spaces between words. */
 const UNSPACED = /合计|合計|总计|總計|総計|小计|小計|합계|총계/;
 const MAX_LENGTH = 48;
@@ -40,7 +47,7 @@ export function totalLabel(cell: string): TotalLabel | null {
     .split(/[\s:：*=().]+/)
     .filter((word) => word !== '');
   const phrase = words.join(' ');
-  if (CERTAIN.has(phrase)) return 'certain';
+  if (CERTAIN.has(phrase) || isBalanceLabel(phrase)) return 'certain';
   if (LIKELY.has(phrase)) return text.endsWith(':') ? 'certain' : 'whole';
   if (MEAN.has(phrase)) return text.endsWith(':') ? 'certain' : 'mean';
   const isKnown = (word: string): boolean => CERTAIN.has(word) || LIKELY.has(word) || MEAN.has(word);
