@@ -1,10 +1,9 @@
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
-import type { Delimiter } from '../services/csv/delimiter';
 import type { LoadedFile } from '../services/csv/intake';
 import type { Ids } from '../services/device/device';
 import type { Plan } from '../services/shaping/plan';
 import type { Source } from '../services/store/records';
-import type { CsvDocument } from '../services/structure/document';
+import type { ReviewProgress } from '../services/structure/review';
 import type { Table } from '../services/table/table';
 import { useDevice } from './device';
 import { useRequired } from './required';
@@ -13,14 +12,15 @@ import { useRequired } from './required';
 export interface Handoffs {
   file: LoadedFile;
   review: Pick<Source, 'name' | 'origin' | 'byteCount'> & {
-    document: CsvDocument;
-    /** Takes a delimiter chosen in Structure Review back to Import. */
-    onDelimiter(delimiter: Delimiter): void;
+    progress: ReviewProgress;
+    /** Import keeps the progress, so that going back to it loses no answer. */
+    onProgress(progress: ReviewProgress): void;
   };
   draft: {
     plan: Plan;
     recipeName?: string;
-    /** Takes a change made in Result Preview back to the draft in Shaping. */
+    fromShaping?: boolean;
+    /** Takes a change back to the screen that the draft came from. */
     onChange?: (change: Partial<Plan>) => void;
   };
   rows: { title: string; column: number; table: Table; indexes: readonly number[] };

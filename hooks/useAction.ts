@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { Failure } from '../services/device/failure';
+import { MOTION } from '../theme/tokens';
 
 export interface Action {
   run(work: () => Promise<unknown>): void;
@@ -7,13 +8,11 @@ export interface Action {
   failure: Failure | null;
 }
 
-const DOUBLE_TAP_MS = 400;
-
 /**
  * Runs a save, a share or another device call once at a time, and keeps its failure to show.
  * After a success it stays busy for `pauseMs`, since the work may end between two taps of a double tap.
  */
-export function useAction(pauseMs: number = DOUBLE_TAP_MS): Action {
+export function useAction(pauseMs: number = MOTION.doubleTap): Action {
   const locked = useRef(false);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [state, setState] = useState<Omit<Action, 'run'>>({ busy: false, failure: null });

@@ -6,7 +6,7 @@ export const RADIUS = { inset: 8, card: 12, group: 16, zone: 24, sheet: 28, pill
 
 export const SIZE = { target: 44, button: 48, mainAction: 56, strip: 3, content: 720 } as const;
 
-export const MOTION = { quick: 180, regular: 250, pressedScale: 0.98 } as const;
+export const MOTION = { quick: 180, regular: 250, doubleTap: 400, pressedScale: 0.98 } as const;
 
 const figures: TextStyle = { fontVariant: ['tabular-nums'] };
 

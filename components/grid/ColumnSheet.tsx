@@ -7,6 +7,11 @@ const CHOICES = {
   statistics: { icon: 'stats-chart', title: 'Statistics', text: 'Counts, sum, range and top values' },
   sort: { icon: 'swap-vertical', title: 'Sort by this column', text: 'Opens Shaping with the sort in place' },
   filter: { icon: 'funnel-outline', title: 'Filter by this column', text: 'Opens Shaping with a condition to fill in' },
+  totals: {
+    icon: 'calculator-outline',
+    title: 'Totals by this column',
+    text: 'A sum for each value, or for each month',
+  },
 } as const;
 
 export type ColumnChoice = keyof typeof CHOICES;

@@ -10,7 +10,6 @@ import {
 } from 'react-native';
 import type { Table } from '../../services/table/table';
 import { themedStyles } from '../../theme/theme';
-import { SIZE } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { GridHead } from './GridHead';
 import { columnWindow, layOutGrid, offsetToReveal } from './gridLayout';
@@ -45,10 +44,12 @@ export function GridFrame({ table, shown, pinned = false, reveal, onPressHeading
   );
   const left = Math.min(step * STEP, layout.width - viewport);
   const [first, end] = columnWindow(layout, left - 2 * STEP, left + viewport + (step > 0 ? STEP : 0));
-  const frame = useMemo(
-    (): LineFrame => ({ layout, visible: layout.columns.slice(first, end), pin: pinned ? offset : null }),
-    [layout, first, end, pinned, offset],
-  );
+  // Where the grid scrolls by itself, the row numbers stay in view.
+  const pinsNumbers = pinned || (reveal !== undefined && step > 0);
+  const frame = useMemo((): LineFrame => {
+    const pin = pinsNumbers ? { offset, columns: layout.columns.slice(0, pinned ? 1 : 0) } : null;
+    return { layout, visible: layout.columns.slice(first, end), pin };
+  }, [layout, first, end, pinned, pinsNumbers, offset]);
   const onScroll = useMemo(
     () =>
       Animated.event([{ nativeEvent: { contentOffset: { x: offset } } }], {
@@ -84,7 +85,8 @@ export function GridFrame({ table, shown, pinned = false, reveal, onPressHeading
           {children(frame)}
         </View>
       </Animated.ScrollView>
-      {step === 0 && layout.width > viewport && (
+      {/* Veils the edge, so that a number that is cut off there does not pass for a shorter one. */}
+      {step * STEP + viewport < layout.width && (
         <View style={styles.more}>
           <Icon name="chevron-forward" size={14} />
         </View>
@@ -98,9 +100,12 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     top: 0,
     right: 0,
-    height: SIZE.target,
-    justifyContent: 'center',
+    bottom: 0,
+    paddingTop: 15,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.hairline,
     backgroundColor: colors.track,
+    opacity: 0.85,
     pointerEvents: 'none',
   },
 }));

@@ -7,30 +7,31 @@ export interface LineFrame {
   layout: GridLayout;
   /** The columns near the viewport. The others are not rendered. */
   visible: readonly GridColumn[];
-  /** The scroll offset while the first column is pinned. */
-  pin: Animated.Value | null;
+  /** While the row numbers stay in view: the scroll offset, and the columns that stay with them. */
+  pin: { offset: Animated.Value; columns: readonly GridColumn[] } | null;
 }
 
 interface Props {
   frame: LineFrame;
   number: ReactElement;
   cell(column: GridColumn): ReactElement;
-  /** Hides the cells that scroll under a pinned column. */
+  /** Hides the cells that scroll under what is pinned. */
   ground: string;
 }
 
 /** Places the row number and the cells of the head or of one row. */
 export function GridLine({ frame: { layout, visible, pin }, number, cell, ground }: Props): ReactElement {
   const styles = useStyles();
-  const scrolling = pin ? visible.filter(({ index }) => index > 0) : visible;
-  const skipped = (scrolling[0]?.left ?? 0) - layout.numberWidth - (pin ? layout.columns[0].width : 0);
+  const firstFree = pin?.columns.length ?? 0;
+  const scrolling = visible.filter(({ index }) => index >= firstFree);
+  const skipped = scrolling.length > 0 ? scrolling[0].left - layout.columns[firstFree].left : 0;
   return (
     <>
       {pin ? (
-        <Animated.View style={[styles.pinned, { backgroundColor: ground, transform: [{ translateX: pin }] }]}>
+        <Animated.View style={[styles.pinned, { backgroundColor: ground, transform: [{ translateX: pin.offset }] }]}>
           {number}
-          {cell(layout.columns[0])}
-          <View style={styles.edge} />
+          {pin.columns.map(cell)}
+          {firstFree > 0 && <View style={styles.edge} />}
         </Animated.View>
       ) : (
         number

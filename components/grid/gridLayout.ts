@@ -39,6 +39,15 @@ export function textWidth(text: string): number {
   return width;
 }
 
+/** A heading may take two lines, broken at the space that balances them best. */
+function headingWidth(header: string): number {
+  const words = header.substring(0, CELL_CHARACTERS).split(' ');
+  const widths = words.map((_, cut) =>
+    Math.max(...[words.slice(0, cut), words.slice(cut)].map((line) => textWidth(line.join(' ')))),
+  );
+  return Math.min(...widths, WIDEST_HEADING);
+}
+
 function longest(cells: readonly string[]): string {
   return cells.reduce((best, cell) => (cell.length > best.length ? cell : best), '');
 }
@@ -55,7 +64,7 @@ export function layOutGrid(table: Table, shown: readonly number[], { viewport, f
   const lastNumber = Math.max(0, ...shown) + 1;
   const numberWidth = Math.ceil(Math.max(String(lastNumber).length, 2) * 8 * fontScale + 18);
   const wanted = table.headers.map((header, index) => {
-    const content = Math.max(textWidth(longest(columnCells(rows, index))), Math.min(textWidth(header), WIDEST_HEADING));
+    const content = Math.max(textWidth(longest(columnCells(rows, index))), headingWidth(header));
     const width = Math.max(Math.min(content, WIDEST) * fontScale + CELL_PADDING * 2, NARROWEST);
     // A pinned column must leave room for the others.
     return pinned && index === 0 ? Math.min(width, viewport * 0.4) : width;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useArmed } from '../../hooks/useArmed';
 import { themedStyles } from '../../theme/theme';
 import { SIZE, SPACE } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -28,6 +29,7 @@ export function Screen({ scrolls = true, actions, status, notices, children, ...
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const [cramped, setCramped] = useState(false);
+  const armed = useArmed();
   const sides = { paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView role="main" behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
@@ -46,7 +48,7 @@ export function Screen({ scrolls = true, actions, status, notices, children, ...
         </View>
         {Boolean(actions) && !cramped && (
           <View style={[styles.footer, sides, { paddingBottom: bottom }]}>
-            <View style={styles.actions}>
+            <View style={[styles.actions, armed]}>
               {notices}
               {Boolean(status) && (
                 <AppText aria-live="polite" kind="label" color="secondary" style={styles.status}>

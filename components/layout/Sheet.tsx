@@ -4,6 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useArmed } from '../../hooks/useArmed';
 import { excerpt } from '../../services/text/visible';
 import { themedStyles } from '../../theme/theme';
 import { MOTION, RADIUS, SIZE, SPACE } from '../../theme/tokens';
@@ -29,6 +30,7 @@ export function Sheet({ title, onClose, scrolls = true, actions, children }: Pro
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const armed = useArmed();
   const drop = useSharedValue(height);
   useEffect(() => drop.set(withTiming(0, { duration: MOTION.regular, easing: Easing.out(Easing.cubic) })), [drop]);
 
@@ -60,7 +62,7 @@ export function Sheet({ title, onClose, scrolls = true, actions, children }: Pro
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={() => dismiss()}
     >
-      <GestureHandlerRootView style={styles.clip}>
+      <GestureHandlerRootView style={[styles.clip, armed]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fade]} />
         <KeyboardAvoidingView
           behavior="padding"

@@ -10,9 +10,16 @@ interface Props {
 }
 
 export function AdviceNotices({ advice, onChange }: Props): ReactElement[] {
-  return advice.map(({ col, message, cure }) => (
-    <Notice key={`${col} ${message}`} tone="caution" message={message}>
-      {cure && <Button label={cure.label} size="small" onPress={() => onChange(cure.change)} />}
+  return advice.map(({ col, message, cure, weight }) => (
+    <Notice key={`${col} ${message}`} tone={weight === 'note' ? 'info' : 'caution'} message={message}>
+      {cure && (
+        <Button
+          label={cure.label}
+          look={weight === 'note' ? 'quiet' : 'primary'}
+          size="small"
+          onPress={() => onChange(cure.change)}
+        />
+      )}
     </Notice>
   ));
 }

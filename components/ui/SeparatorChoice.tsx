@@ -34,8 +34,8 @@ export function SeparatorChoice({ question, chosen, hint, onChoose }: Props): Re
         {SEPARATORS.map((separator) => (
           <Option
             key={separator}
-            name={nameOf(separator)}
-            detail={question.readings[separator]}
+            name={question.readings[separator]}
+            detail={`${nameOf(separator)} is the decimal separator`}
             chosen={separator === chosen}
             onChoose={() => onChoose(separator)}
           />

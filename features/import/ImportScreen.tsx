@@ -8,13 +8,16 @@ import { DelimiterChoice, DelimiterOffer } from '../../components/ui/DelimiterCh
 import { Field } from '../../components/ui/Field';
 import { FailureNotice, Notice } from '../../components/ui/Notice';
 import { useHandoff, useHandOver } from '../../context/handoff';
+import { useLibrary } from '../../context/library';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { useNavigate } from '../../hooks/useNavigate';
 import type { Delimiter } from '../../services/csv/delimiter';
 import { takePaste, type CsvText, type LoadedFile } from '../../services/csv/intake';
+import { nameOf } from '../../services/store/records';
+import type { ReviewProgress } from '../../services/structure/review';
 import { MAX_BYTES, MAX_COLUMNS, MAX_ROWS } from '../../services/table/limits';
 import { withoutExtension } from '../../services/text/fileName';
-import { formatCount, formatSize, quoted } from '../../services/text/phrases';
+import { formatCount, formatSize, freeName, quoted } from '../../services/text/phrases';
 import { PickZone, TextCard } from './components/FileInput';
 import { PasteInput } from './components/PasteInput';
 import { checkImport, type Rejection } from './importModel';
@@ -29,19 +32,23 @@ export function ImportScreen(): ReactElement {
   const params = useLocalSearchParams<{ file?: string }>();
   const handed = useHandoff('file', params.file);
   const handOver = useHandOver();
+  const { source: sources } = useLibrary();
   const navigate = useNavigate();
   const [file, setFile] = useState<(CsvText & { name: string }) | null>(handed && 'text' in handed ? handed : null);
   const [text, setText] = useState('');
   const [typedName, setTypedName] = useState<string | null>(null);
   const [delimiter, setDelimiter] = useState<Delimiter>(',');
   const [rejection, setRejection] = useState(rejectionOf(handed));
+  const [progress, setProgress] = useState<ReviewProgress | null>(null);
   const picker = useFilePicker((picked) => {
     setRejection(rejectionOf(picked));
     if ('text' in picked) setFile(picked);
   });
 
   const origin = params.file === undefined ? 'paste' : 'file';
-  const name = typedName ?? (origin === 'paste' ? 'Pasted table' : withoutExtension(file?.name ?? ''));
+  const name =
+    typedName ??
+    freeName(origin === 'paste' ? 'Pasted table' : withoutExtension(file?.name ?? ''), new Set(sources.map(nameOf)));
   const hasInput = file !== null || text !== '';
   const nameError = hasInput && name.trim() === '' ? 'Enter a name.' : null;
   const blocker = hasInput
@@ -55,13 +62,16 @@ export function ImportScreen(): ReactElement {
     if (hasInput) setRejection(null);
   }
 
+  function keep(made: ReviewProgress): void {
+    setProgress(made);
+    setDelimiter(made.document.delimiter);
+  }
+
   function review(): void {
-    const checked = checkImport(file ?? takePaste(text), delimiter);
+    const checked = checkImport(file ?? takePaste(text), delimiter, progress);
     setRejection('error' in checked ? checked : null);
-    if ('document' in checked)
-      navigate.open(
-        `/review?text=${handOver('review', { ...checked, origin, name: name.trim(), onDelimiter: setDelimiter })}`,
-      );
+    if ('error' in checked) return;
+    navigate.open(`/review?text=${handOver('review', { ...checked, origin, name: name.trim(), onProgress: keep })}`);
   }
 
   return (

@@ -5,18 +5,14 @@ import { TableGate, type Subject } from '../../components/records/TableGate';
 import { useOpenOnSource } from '../../hooks/useOpenOnSource';
 import { ColumnCard } from './components/ColumnCard';
 
-function Overview({ source, plan, table, label }: Subject): ReactElement {
+function Overview({ source, draft, table, label }: Subject): ReactElement {
   const open = useOpenOnSource();
   return (
     <Screen title="Column overview" subtitle={label} scrolls={false}>
       <CardList
         data={[...table.headers.keys()]}
         renderCard={(column) => (
-          <ColumnCard
-            table={table}
-            column={column}
-            onPress={() => open(source.id, 'statistics', plan && { plan }, column)}
-          />
+          <ColumnCard table={table} column={column} onPress={() => open(source.id, 'statistics', draft, column)} />
         )}
       />
     </Screen>

@@ -8,7 +8,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { FactList } from '../../components/ui/FactList';
 import { IconButton } from '../../components/ui/IconButton';
-import { FailureNotice } from '../../components/ui/Notice';
+import { FailureNotice, Notice } from '../../components/ui/Notice';
 import { NumberedList } from '../../components/ui/NumberedList';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useDevice } from '../../context/device';
@@ -19,7 +19,7 @@ import { sharePdf } from '../../services/export/share';
 import { sampleHeading, settingFacts } from '../../services/report/facts';
 import { isDamaged } from '../../services/store/records';
 
-const FITS_HEADER = 24;
+const FITS_HEADER = 30;
 
 export function ReportScreen(): ReactElement {
   const report = useListed('report', useLocalSearchParams<{ id: string }>().id);
@@ -57,6 +57,7 @@ export function ReportScreen(): ReactElement {
         </>
       )}
       <SectionTitle title="Figures" />
+      {report.flaws.length > 0 && <Notice tone="caution" message={report.flaws.join(' ')} />}
       <FiguresView figures={report} mode={report.mode} separator={report.decimalSep} />
       <SectionTitle title="Sample" />
       <AppText kind="note" color="muted">

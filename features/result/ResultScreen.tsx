@@ -1,54 +1,76 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { SourceBrowser } from '../../components/grid/SourceBrowser';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollArea } from '../../components/layout/ScrollArea';
 import { SourceGate } from '../../components/records/SourceGate';
 import { LostDraft } from '../../components/records/Unavailable';
 import { AdviceNotices } from '../../components/ui/AdviceNotices';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { SeparatorChoice } from '../../components/ui/SeparatorChoice';
-import { useHandoff, type Handoffs } from '../../context/handoff';
+import { useHandedPlan, type LiveDraft } from '../../hooks/useHandedPlan';
 import { useOpenOnSource } from '../../hooks/useOpenOnSource';
-import type { Plan } from '../../services/shaping/plan';
 import type { Source } from '../../services/store/records';
 import { countOf, formatCount } from '../../services/text/phrases';
-import { SPACE } from '../../theme/tokens';
+import { AdviceBanner } from './components/AdviceBanner';
 import { ExportSheet } from './components/ExportSheet';
-import { resultView } from './resultModel';
+import { doubtsToRaise, resultView } from './resultModel';
 
-const TITLE = 'Result Preview';
-
-function Preview({ source, draft }: { source: Source; draft: Handoffs['draft'] }): ReactElement {
+function Preview({ source, draft }: { source: Source; draft: LiveDraft }): ReactElement {
+  const { plan, recipeName, fromShaping = false, onChange } = draft;
   const open = useOpenOnSource();
-  const [plan, setPlan] = useState(draft.plan);
   const [exporting, setExporting] = useState(false);
+  const [insisted, setInsisted] = useState(false);
   const view = useMemo(() => resultView(source, plan), [source, plan]);
-
-  function change(changed: Partial<Plan>): void {
-    setPlan({ ...plan, ...changed });
-    draft.onChange?.(changed);
-  }
+  const header = {
+    title: 'Result Preview',
+    subtitle: recipeName ? `${recipeName} on ${source.name}` : source.name,
+    tools: !fromShaping && (
+      <IconButton
+        icon="options-outline"
+        label="Edit steps"
+        onPress={() => open(source.id, 'shape', { plan, recipeName })}
+      />
+    ),
+  };
 
   if (!('table' in view)) {
     return (
-      <Screen title={TITLE} subtitle={source.name}>
+      <Screen {...header}>
         {'refusal' in view ? (
           <Notice tone="error" message={view.refusal} />
         ) : (
           <Card>
-            <SeparatorChoice question={view.question} chosen={null} onChoose={(decimalSep) => change({ decimalSep })} />
+            <SeparatorChoice
+              question={view.question}
+              chosen={null}
+              onChoose={(decimalSep) => onChange({ decimalSep })}
+            />
           </Card>
         )}
       </Screen>
     );
   }
+
+  const doubts = insisted ? [] : doubtsToRaise(view, fromShaping);
+  if (doubts.length > 0) {
+    return (
+      <Screen
+        {...header}
+        actions={<Button label="Show the result as it is" size="main" look="quiet" onPress={() => setInsisted(true)} />}
+      >
+        <SectionTitle title="Check this first" />
+        <AdviceNotices advice={doubts} onChange={onChange} />
+      </Screen>
+    );
+  }
+
+  const onward = { plan: view.plan, onChange };
   return (
     <Screen
-      title={TITLE}
+      {...header}
       subtitle={`${countOf(view.kept, 'row')} kept · ${formatCount(view.dropped)} dropped`}
       scrolls={false}
       actions={
@@ -58,26 +80,20 @@ function Preview({ source, draft }: { source: Source; draft: Handoffs['draft'] }
             icon="stats-chart"
             size="main"
             look="tonal"
-            onPress={() => open(source.id, 'statistics', { plan: view.plan })}
+            onPress={() => open(source.id, 'statistics', onward)}
           />
           <Button label="Export CSV" icon="share-outline" size="main" onPress={() => setExporting(true)} />
         </>
       }
     >
-      {view.advice.length > 0 && (
-        <View style={styles.advice}>
-          <ScrollArea>
-            <AdviceNotices advice={view.advice} onChange={change} />
-          </ScrollArea>
-        </View>
-      )}
-      <SourceBrowser source={source} shaped={view} />
+      {view.advice.length > 0 && <AdviceBanner advice={view.advice} onChange={onChange} />}
+      <SourceBrowser source={source} table={view.table} draft={onward} />
       {exporting && (
         <ExportSheet
-          name={`${source.name} - ${draft.recipeName ?? (plan.totals ? 'totals' : 'shaped')}`}
+          name={`${source.name} - ${recipeName ?? (plan.totals ? 'totals' : 'shaped')}`}
           result={view}
           sourceDelimiter={source.delimiter}
-          onChange={change}
+          onChange={onChange}
           onClose={() => setExporting(false)}
         />
       )}
@@ -86,12 +102,10 @@ function Preview({ source, draft }: { source: Source; draft: Handoffs['draft'] }
 }
 
 export function ResultScreen(): ReactElement {
-  const draft = useHandoff('draft', useLocalSearchParams<{ draft?: string }>().draft);
+  const draft = useHandedPlan();
   return (
     <SourceGate>
       {(source) => (draft ? <Preview source={source} draft={draft} /> : <LostDraft sourceId={source.id} />)}
     </SourceGate>
   );
 }
-
-const styles = StyleSheet.create({ advice: { maxHeight: '38%', marginBottom: -SPACE.xs } });

@@ -27,6 +27,14 @@ export function resultView(source: Table, draft: Plan): Result | { question: Sep
   return { ...shaped, plan, advice };
 }
 
+/**
+ * The flaws to ask about before the result is shown: those that one tap cures. Shaping has shown them
+ * already, so from there only totals ask again, since a partial sum in a table looks like any other.
+ */
+export function doubtsToRaise({ advice, plan }: Result, fromShaping: boolean): Advice[] {
+  return fromShaping && !plan.totals ? [] : advice.filter(({ weight, cure }) => weight === 'flaw' && cure);
+}
+
 export interface ProtectionView {
   summary: string;
   /** The offer to clean amounts that would get an apostrophe. */
@@ -47,6 +55,6 @@ export function protectionView({ table, plan }: Result, protecting: boolean): Pr
   const change = { cleaning: withCleanNumbers(plan.cleaning, uncleaned) };
   return {
     summary,
-    advice: [{ col: uncleaned[0], message, cure: { label: 'Clean numbers', change }, lasting: false }],
+    advice: [{ col: uncleaned[0], message, cure: { label: 'Clean numbers', change }, weight: 'remark' }],
   };
 }

@@ -14,12 +14,10 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useHandoff, type Handoffs } from '../../context/handoff';
 import { useLibraryActions } from '../../context/library';
 import { useAction } from '../../hooks/useAction';
-import type { Delimiter } from '../../services/csv/delimiter';
 import { describeFault } from '../../services/csv/fault';
 import { openDocument } from '../../services/structure/document';
 import { describeReading, type Answers } from '../../services/structure/options';
-import { NO_REPAIRS } from '../../services/structure/problems';
-import { reviewDocument } from '../../services/structure/review';
+import { reviewDocument, type ReviewProgress } from '../../services/structure/review';
 import { formatCount } from '../../services/text/phrases';
 import { FindingCard, QuestionCard } from './components/FindingCard';
 import { FirstRows } from './components/FirstRows';
@@ -30,19 +28,18 @@ function Reviewing({ imported }: { imported: Handoffs['review'] }): ReactElement
   const navigation = useNavigation();
   const { save } = useLibraryActions();
   const { run, busy, failure } = useAction();
-  const [document, setDocument] = useState(imported.document);
-  const [answers, setAnswers] = useState<Answers>({});
-  const [repairs, setRepairs] = useState(NO_REPAIRS);
+  const [progress, setProgress] = useState(imported.progress);
+  const { document, answers, repairs } = progress;
   const [choosingLines, setChoosingLines] = useState(false);
   const review = useMemo(() => reviewDocument(document, answers, repairs), [document, answers, repairs]);
   const { delimiterHint, suggestions, fault, problems, table, unresolved, blocker } = review;
   const notes = [...review.notes, ...describeReading(review.options)];
 
-  function switchTo(delimiter: Delimiter): void {
-    setDocument(openDocument(document.text, delimiter));
-    setAnswers({});
-    imported.onDelimiter(delimiter);
+  function decide(change: Partial<ReviewProgress>): void {
+    setProgress({ ...progress, ...change });
+    imported.onProgress({ ...progress, ...change });
   }
+  const setAnswers = (given: Answers): void => decide({ answers: given });
 
   async function accept(): Promise<void> {
     const id = await save('source', acceptedSource(imported, document, review));
@@ -60,7 +57,7 @@ function Reviewing({ imported }: { imported: Handoffs['review'] }): ReactElement
     <Screen
       title="Structure Review"
       subtitle={imported.name}
-      status={blocker}
+      status={blocker ?? (delimiterHint && 'Check the delimiter before you accept.')}
       notices={<FailureNotice failure={failure} />}
       actions={<Button label="Accept" size="main" disabled={blocker !== null || busy} onPress={() => run(accept)} />}
     >
@@ -68,10 +65,17 @@ function Reviewing({ imported }: { imported: Handoffs['review'] }): ReactElement
         items={[
           { label: 'Rows', value: formatCount(review.rowCount) },
           { label: 'Columns', value: formatCount(review.colCount) },
-          { label: 'To resolve', value: String(unresolved), color: unresolved > 0 ? 'caution' : 'good' },
+          {
+            label: 'To resolve',
+            value: String(unresolved),
+            color: unresolved > 0 || delimiterHint ? 'caution' : 'good',
+          },
         ]}
       />
-      <DelimiterOffer hint={delimiterHint} onChoose={switchTo} />
+      <DelimiterOffer
+        hint={delimiterHint}
+        onChoose={(delimiter) => decide({ document: openDocument(document.text, delimiter), answers: {} })}
+      />
       {!delimiterHint && !fault && suggestions.length + problems.length === 0 && (
         <Notice tone="good" message="No problems found." />
       )}
@@ -92,12 +96,12 @@ function Reviewing({ imported }: { imported: Handoffs['review'] }): ReactElement
           label="Repair headings"
           hint="Trims spaces, fills in empty ones and numbers repeats."
           on={repairs.repairHeadings}
-          onChange={(on) => setRepairs({ ...repairs, repairHeadings: on })}
+          onChange={(on) => decide({ repairs: { ...repairs, repairHeadings: on } })}
         />
         <SwitchRow
           label="Pad short rows with empty cells"
           on={repairs.padRows}
-          onChange={(on) => setRepairs({ ...repairs, padRows: on })}
+          onChange={(on) => decide({ repairs: { ...repairs, padRows: on } })}
         />
       </Card>
       {!fault && <SectionTitle title="As it will be saved" />}

@@ -62,7 +62,7 @@ function Shaping({ source }: { source: Source }): ReactElement {
             icon="eye-outline"
             size="main"
             disabled={blocker !== null}
-            onPress={() => open(source.id, 'result', { plan, onChange: editor.onChange })}
+            onPress={() => open(source.id, 'result', { plan, fromShaping: true, onChange: editor.onChange })}
           />
         </>
       }

@@ -1,8 +1,9 @@
 import type { Separator } from '../../services/decimal/grammar';
 import { adviseOn, type Advice } from '../../services/shaping/advice';
 import type { OutputColumn } from '../../services/shaping/columns';
-import type { Plan } from '../../services/shaping/plan';
-import { runPlan } from '../../services/shaping/run';
+import { dedupeRows } from '../../services/shaping/dedupe';
+import { outputIndexes, type Plan } from '../../services/shaping/plan';
+import { keptRows } from '../../services/shaping/run';
 import { settlePlan, type PlanQuestion } from '../../services/shaping/settle';
 import { summarise } from '../../services/statistics/summary';
 import { columnCells, type Row, type Table } from '../../services/table/table';
@@ -62,8 +63,9 @@ export function stepsView(source: Table, steps: Steps): StepsView {
 
 /** How many rows the plan keeps. Sorting, naming and totals change no count, so they are not run. */
 export function rowsKept(source: Table, steps: Steps, columns: readonly DraftColumn[]): number {
-  const result = runPlan(source, { ...steps, columns: outputColumns(columns), sort: [], totals: null });
-  return 'kept' in result ? result.kept : 0;
+  const plan = { ...steps, columns: outputColumns(columns) };
+  const { kept } = keptRows(source, plan);
+  return (plan.dedupe ? dedupeRows(kept, outputIndexes(plan)) : kept).length;
 }
 
 const VALUES_OFFERED = 6;

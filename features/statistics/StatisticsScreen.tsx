@@ -4,6 +4,7 @@ import { FiguresView } from '../../components/figures/FiguresView';
 import { Screen } from '../../components/layout/Screen';
 import { Sheet } from '../../components/layout/Sheet';
 import { TableGate, type Subject } from '../../components/records/TableGate';
+import { AdviceNotices } from '../../components/ui/AdviceNotices';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { NameForm } from '../../components/ui/NameForm';
@@ -16,6 +17,7 @@ import { useHandOver } from '../../context/handoff';
 import { useLibraryActions } from '../../context/library';
 import { useNavigate } from '../../hooks/useNavigate';
 import { MODES } from '../../services/decimal/grammar';
+import { adviseOn } from '../../services/shaping/advice';
 import { selectRows, type Selection } from '../../services/statistics/selection';
 import { capitalised } from '../../services/text/phrases';
 import { excerpt } from '../../services/text/visible';
@@ -24,23 +26,29 @@ import {
   choicesFor,
   firstColumn,
   frozenReport,
-  planCaveats,
+  inheritedSeparator,
   statisticsView,
   type Choices,
   type Results,
 } from './statisticsModel';
 
-function Statistics({ source, plan, table, label }: Subject): ReactElement {
+function Statistics({ source, draft, table, label }: Subject): ReactElement {
+  const plan = draft?.plan ?? null;
   const asked = useLocalSearchParams<{ column?: string }>().column;
   const navigate = useNavigate();
   const handOver = useHandOver();
   const { save } = useLibraryActions();
-  const [choices, setChoices] = useState(() => choicesFor(firstColumn(table, asked), plan));
+  const [choices, setChoices] = useState(() => choicesFor(firstColumn(table, asked)));
   const [naming, setNaming] = useState(false);
-  const caveats = useMemo(() => planCaveats(source, plan), [source, plan]);
+  const advice = useMemo(() => (plan ? adviseOn(source, plan) : []), [source, plan]);
   const { mode, separator, question, outcome } = useMemo(
-    () => statisticsView(table, choices, caveats),
-    [table, choices, caveats],
+    () =>
+      statisticsView(
+        table,
+        { ...choices, separator: choices.separator ?? inheritedSeparator(choices.column, plan) },
+        advice,
+      ),
+    [table, choices, plan, advice],
   );
   const results = 'figures' in outcome ? outcome : null;
   const columnName = table.headers[choices.column];
@@ -71,7 +79,7 @@ function Statistics({ source, plan, table, label }: Subject): ReactElement {
           label="Column"
           names={table.headers}
           chosen={choices.column}
-          onChoose={(column) => setChoices(choicesFor(column, plan))}
+          onChoose={(column) => setChoices(choicesFor(column))}
         />
         <Segments
           label="Mode"
@@ -99,6 +107,7 @@ function Statistics({ source, plan, table, label }: Subject): ReactElement {
         )}
       </Card>
       {'refusal' in outcome && <Notice tone="error" message={outcome.refusal} />}
+      {draft && <AdviceNotices advice={advice.filter(({ weight }) => weight === 'flaw')} onChange={draft.onChange} />}
       {results && <CureOffer results={results} onChange={change} />}
       {results && (
         <FiguresView

@@ -1,9 +1,10 @@
+import { adviseOn } from '../../services/shaping/advice';
 import { blankPlan } from '../../services/shaping/plan';
 import { runPlan } from '../../services/shaping/run';
 import { sourceOf, tableOf } from '../../test/records';
-import { choicesFor, firstColumn, frozenReport, planCaveats, statisticsView } from './statisticsModel';
+import { choicesFor, firstColumn, frozenReport, inheritedSeparator, statisticsView } from './statisticsModel';
 
-const startOn = (...cells) => statisticsView(tableOf('v', ...cells), choicesFor(0, null), []);
+const startOn = (...cells) => statisticsView(tableOf('v', ...cells), choicesFor(0), []);
 
 test('mode and separator start on a choice only where the column proves it', () => {
   expect(startOn('3,20', '45')).toMatchObject({
@@ -41,11 +42,15 @@ test('a report on totals freezes the steps, the separator and what the totals le
     decimalSep: ',',
     totals: { by: 0, byMonth: false, of: 1, order: 'rows' },
   };
-  const { outcome } = statisticsView(runPlan(source, plan).table, choicesFor(2, plan), planCaveats(source, plan));
+  const { outcome } = statisticsView(
+    runPlan(source, plan).table,
+    { ...choicesFor(2), separator: inheritedSeparator(2, plan) },
+    adviseOn(source, plan),
+  );
   expect(frozenReport('T', source, plan, 'Sum of n', outcome)).toMatchObject({
     sum: '1.625',
     decimalSep: ',',
     steps: ['Read numbers with a decimal comma.', 'Total "n" by "k".'],
-    notes: expect.arrayContaining([expect.stringMatching('"open" in row 3 of the source')]),
+    flaws: [expect.stringMatching('"open" in row 3 of the source')],
   });
 });

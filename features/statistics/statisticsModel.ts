@@ -1,13 +1,15 @@
 import type { Mode, Separator } from '../../services/decimal/grammar';
+import { currencyNote } from '../../services/profile/currencies';
 import { provenMode } from '../../services/profile/kind';
 import { likelyAmountColumn } from '../../services/profile/likelyColumn';
 import { separatorEvidence, type SeparatorQuestion } from '../../services/profile/separator';
 import { describePlan } from '../../services/shaping/describe';
-import { adviseOn } from '../../services/shaping/advice';
+import type { Advice } from '../../services/shaping/advice';
 import { numberColumns, type Plan } from '../../services/shaping/plan';
 import { DECIMAL_COLUMNS } from '../../services/shaping/totals';
 import { analyseColumn, type Analysis, type ColumnReading } from '../../services/statistics/figures';
 import type { Report, Source, Stamp } from '../../services/store/records';
+import { describeReading } from '../../services/structure/options';
 import { columnCells, type Table } from '../../services/table/table';
 
 /** What the user has chosen. Null leaves it to what the column proves. */
@@ -18,12 +20,17 @@ export interface Choices {
   clean: boolean;
 }
 
+export function choicesFor(column: number): Choices {
+  return { column, mode: null, separator: null, clean: false };
+}
+
 /** A column that the plan has read as numbers keeps the separator that it was read with. */
-export function choicesFor(column: number, plan: Plan | null): Choices {
-  const read =
-    plan &&
-    (plan.totals ? DECIMAL_COLUMNS.includes(column) : numberColumns(plan).includes(plan.columns[column].sourceIndex));
-  return { column, mode: null, separator: read ? plan.decimalSep : null, clean: false };
+export function inheritedSeparator(column: number, plan: Plan | null): Separator | null {
+  if (!plan) return null;
+  const read = plan.totals
+    ? DECIMAL_COLUMNS.includes(column)
+    : numberColumns(plan).includes(plan.columns[column].sourceIndex);
+  return read ? plan.decimalSep : null;
 }
 
 /** The column that the route asks for, or else the likeliest amounts. */
@@ -44,12 +51,7 @@ export interface StatisticsView {
   outcome: Results | { refusal: string } | { waitingFor: string };
 }
 
-/** What the shaping left out or read doubtfully, which figures from its result must say. */
-export function planCaveats(source: Table, plan: Plan | null): string[] {
-  return (plan ? adviseOn(source, plan) : []).filter(({ lasting }) => lasting).map(({ message }) => message);
-}
-
-export function statisticsView(table: Table, choices: Choices, caveats: readonly string[]): StatisticsView {
+export function statisticsView(table: Table, choices: Choices, advice: readonly Advice[]): StatisticsView {
   const cells = columnCells(table.rows, choices.column);
   const mode = choices.mode ?? provenMode(cells);
   const evidence = separatorEvidence(mode === 'decimal' ? cells : []);
@@ -62,8 +64,11 @@ export function statisticsView(table: Table, choices: Choices, caveats: readonly
   const reading = { mode, separator: separator ?? '.', clean: choices.clean };
   const analysis = analyseColumn(cells, reading, evidence);
   if ('refusal' in analysis) return { ...view, outcome: analysis };
-  const notes = [...new Set([...analysis.figures.notes, ...caveats])];
-  return { ...view, outcome: { ...analysis, figures: { ...analysis.figures, notes }, reading } };
+  const told = (weight: Advice['weight']): string[] =>
+    advice.filter((each) => each.weight === weight).map(({ message }) => message);
+  const currencies = mode === 'decimal' ? currencyNote(table, choices.column) : null;
+  const notes = [...new Set([...analysis.figures.notes, ...told('note'), ...(currencies ? [currencies] : [])])];
+  return { ...view, outcome: { ...analysis, figures: { ...analysis.figures, notes, flaws: told('flaw') }, reading } };
 }
 
 export function frozenReport(
@@ -80,6 +85,6 @@ export function frozenReport(
     columnName,
     mode: reading.mode,
     decimalSep: reading.separator,
-    steps: plan ? describePlan(plan, source.headers) : [],
+    steps: [...describeReading(source.reading), ...(plan ? describePlan(plan, source.headers) : [])],
   };
 }

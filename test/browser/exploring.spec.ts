@@ -37,7 +37,7 @@ test('marks that could be grouping are asked about before any sum', async ({ app
   await expect(app.text(/"19,582" can be read in two ways/)).toBeVisible();
   await expect(app.text('Sum')).toHaveCount(0);
   await expect(app.find('button', 'Save report')).toBeDisabled();
-  await app.choose('Decimal separator', /^Dot/);
+  await app.choose('Decimal separator', /^19582, with the comma grouping/);
   await app.tap('Clean numbers');
   await app.saveAs('Save report', 'Students');
   await expectFigures(app, { Sum: 22287 });

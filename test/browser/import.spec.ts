@@ -63,10 +63,18 @@ test('an untidy statement gives its true sum with no typing, and its recipe does
   await expectFigures(app, { Sum: '941,35' });
 
   await app.tap('Back', 'New shaping', 'Clean numbers', 'Rewrite dates', 'Save as recipe', 'Save');
+  await expect(app.text('Saved as the recipe "March recipe".')).toBeVisible();
   await app.backToLibrary();
   await app.addSource(sample('statement-april'), { name: 'April', delimiter: 'Semicolon' });
   await app.tap('Apply recipe', /^March recipe/);
   await expect(app.text('2026-04-11')).toBeVisible();
   await app.tap('Statistics');
   await expectFigures(app, { Sum: '186,16' });
+});
+
+test('answers outlast a trip back to Import', async ({ app }) => {
+  await app.review(sample('statement-march'), { delimiter: 'Semicolon' });
+  await app.takeSuggestions();
+  await app.tap('Back', 'Review');
+  await expect(app.find('button', 'Accept')).toBeEnabled();
 });

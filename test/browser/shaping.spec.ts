@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { exported, test, wideCsv } from './fixtures';
+import { sample } from '../../dev/tour';
+import { expectFigures, exported, test, wideCsv } from './fixtures';
 
 async function lift(app, heading) {
   const handle = app.find('button', `Move ${heading}`);
@@ -81,4 +82,37 @@ test('the export sheet counts apostrophes, offers to spare amounts, and adds a B
   await app.choose('Delimiter', 'Semicolon');
   await app.toggle('Add a BOM for Excel');
   expect((await app.download()).text).toBe("\ufefffür;sum\r\nMiete;-1150,00\r\n'=x;-7,20\r\n");
+});
+
+test('a heading leads to totals by month, and no partial sum shows before the user has been asked', async ({ app }) => {
+  await app.addSource(sample('statement-march'), { delimiter: 'Semicolon' });
+  await app.tap('Datum', /^Totals by this column/);
+  await expect(app.text('Check this first')).toBeVisible();
+  expect(await exported(app, 'Clean numbers')).toContain('\r\n2026-03,10,"941,35","94,135",0\r\n');
+});
+
+test('a recipe asks before it runs on a file that writes numbers and dates another way', async ({ app }) => {
+  await app.addSource('day;sum\n13.03.2026;1.200,5', { name: 'German', delimiter: 'Semicolon' });
+  await app.tap('New shaping', 'Clean numbers', 'Rewrite dates');
+  await app.saveAs('Save as recipe', 'Tidy');
+  await app.backToLibrary();
+  await app.addSource('day;sum\n03/04/2026;2.125\n03/15/2026;1,200.50', { delimiter: 'Semicolon' });
+  await app.tap('Apply recipe', /^Tidy/, 'Use the decimal dot', 'Read as month, day, year');
+  expect(await exported(app)).toBe('day,sum\r\n2026-03-04,2.125\r\n2026-03-15,1200.50\r\n');
+});
+
+test('a sum says so when the filter dropped amounts that it could not read, and the cure reaches the draft', async ({
+  app,
+}) => {
+  await app.addSource(sample('statement-march'), { delimiter: 'Semicolon' });
+  await app.tap('New shaping', 'Add filter');
+  await app.select('Filter column', 'Betrag');
+  await app.select('Operator', '< less than');
+  await app.type('Value', '0');
+  await app.tap('Preview', 'Statistics');
+  await expectFigures(app, { Sum: '-340,05, May be partial' });
+  await app.tap('Clean numbers');
+  await expectFigures(app, { Sum: '-1490,05' });
+  await app.tap('Back', 'Back');
+  await expect(app.text('Keeps 8 of 10 rows')).toBeVisible();
 });

@@ -4,7 +4,10 @@ import { fakeDevice } from '../fakes/fakeDevice';
 import { recipeOf, reportOf, sourceOf } from '../records';
 
 /** Lets pending writes, animations and pauses end. */
-export const settle = (milliseconds = 1000) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+export async function settle(milliseconds = 1000) {
+  // What the first pass renders may start timers of its own.
+  for (const step of [0, milliseconds]) await act(() => jest.advanceTimersByTimeAsync(step));
+}
 
 /** A device whose Library holds the source "March", the recipe "Monthly" and the report "Spending". */
 export async function stockedDevice(table) {

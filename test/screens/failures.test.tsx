@@ -200,3 +200,12 @@ test('failing haptics, clean-up and system styling do not get in the way', async
   await tap('Accept');
   expect(screen.getByText('Showing 1 of 1 row')).toBeTruthy();
 });
+
+test('a double tap on Review does not also accept', async () => {
+  const device = await start({ url: '/import' });
+  type('CSV text', CSV);
+  fireEvent.press(control('Review'));
+  await settle(200);
+  await tap('Accept');
+  await holds('source', ['March'])(device);
+});

@@ -66,7 +66,7 @@ test('a decimal sort waits for the separator where the column leaves it open, an
   const device = await openShaping(tableOf('n', '19,582', '2,705'));
   await tap('Add sort');
   expect(control('Preview')).toBeDisabled();
-  await tap(/^Comma/, 'radio');
+  await tap(/Comma is the decimal/, 'radio');
   await tap('Save as recipe');
   await tap('Save');
   expect((await device.store.list('recipe'))[0]).toMatchObject({

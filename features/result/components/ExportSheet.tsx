@@ -62,7 +62,10 @@ export function ExportSheet({ name, result, sourceDelimiter, onChange, onClose }
         title={`Formula protection is ${protectFormulas ? 'on' : 'off'}`}
         text={protection.summary}
       />
-      <AdviceNotices advice={protection.advice} onChange={onChange} />
+      <AdviceNotices
+        advice={[...result.advice.filter(({ weight }) => weight === 'flaw'), ...protection.advice]}
+        onChange={onChange}
+      />
       <FailureNotice failure={failure} />
     </Sheet>
   );

@@ -50,12 +50,12 @@ const VERDICTS = ['yes', 'no'] as const;
 
 export function QuestionCard({ suggestion, answers, onAnswer }: QuestionProps): ReactElement {
   const verdict = verdictOn(suggestion, answers);
-  const outcome =
-    verdict === 'own'
-      ? 'Your own reading options apply instead.'
-      : verdict === 'no'
-        ? 'The file is read as it stands.'
-        : suggestion.outcome;
+  const outcome = {
+    open: `With "${suggestion.yes}": ${suggestion.outcome}`,
+    yes: suggestion.outcome,
+    no: 'The file is read as it stands.',
+    own: 'Your own reading options apply instead.',
+  }[verdict];
   return (
     <FindingCard finding={{ ...suggestion, outcome }} tone={verdict === 'open' ? 'caution' : 'good'}>
       <Segments

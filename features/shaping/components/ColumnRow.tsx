@@ -27,6 +27,8 @@ interface Props {
   onAskToMove(id: number): void;
 }
 
+const FITS_FIELD = 32;
+
 const MOVE_ACTIONS = [
   { name: 'up', label: 'Move up' },
   { name: 'down', label: 'Move down' },
@@ -82,7 +84,7 @@ export const ColumnRow = memo(function ColumnRow({
   });
 
   const name = excerpt(heading, 60);
-  const captioned = error !== null || outName !== heading;
+  const captioned = error !== null || outName !== heading || heading.length > FITS_FIELD;
   return (
     <Animated.View style={[styles.row, { height: rowHeight }, placed]}>
       <GestureDetector gesture={drag}>
@@ -126,7 +128,9 @@ export const ColumnRow = memo(function ColumnRow({
           <View style={styles.caption}>
             {error === null ? (
               <AppText kind="label" color="muted" numberOfLines={1}>
-                Was {name}
+                {outName === heading
+                  ? `Column ${id + 1}, ends in ${excerpt(heading.slice(-FITS_FIELD / 2), FITS_FIELD)}`
+                  : `Was ${name}`}
               </AppText>
             ) : (
               <InlineError message={error} />

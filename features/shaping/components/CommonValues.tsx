@@ -7,13 +7,14 @@ import { commonValues } from '../shapingModel';
 interface Props {
   source: Table;
   col: number;
+  typed: string;
   onChoose(value: string): void;
 }
 
 /** A column's most common values, to filter by without typing. */
-export function CommonValues({ source, col, onChoose }: Props): ReactElement | null {
+export function CommonValues({ source, col, typed, onChoose }: Props): ReactElement | null {
   const values = useMemo(() => commonValues(source, col), [source, col]);
-  if (values.length === 0) return null;
+  if (values.length === 0 || values.includes(typed)) return null;
   return (
     <ChipRow>
       {values.map((value) => (

@@ -81,8 +81,8 @@ function ConditionStep({ editor, index }: { editor: StepsProps; index: number })
           onChangeText={(typed) => change({ value: typed })}
         />
       )}
-      {takesValue(op) && mode === 'text' && value === '' && cleaning.every((step) => step.col !== col) && (
-        <CommonValues source={source} col={col} onChoose={(chosen) => change({ value: chosen })} />
+      {takesValue(op) && mode === 'text' && cleaning.every((step) => step.col !== col) && (
+        <CommonValues source={source} col={col} typed={value} onChoose={(chosen) => change({ value: chosen })} />
       )}
       {takesValue(op) && mode === 'text' && (
         <SwitchRow label="Ignore case" on={ignoreCase} onChange={(on) => change({ ignoreCase: on })} />

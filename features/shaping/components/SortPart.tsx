@@ -12,12 +12,19 @@ import { Part, Step } from './Part';
 export function SortPart(editor: StepsProps): ReactElement {
   const {
     source,
-    steps: { sort },
+    steps: { sort, totals },
     onChange,
   } = editor;
   const free = freeColumns(source, sort);
   return (
-    <Part title="Sort" hint={sort.length === 0 && 'Order the rows. Equal ones stay as they were.'}>
+    <Part
+      title="Sort"
+      hint={
+        totals
+          ? 'This orders the rows before they are totalled. Totals has its own "Order of groups".'
+          : sort.length === 0 && 'Order the rows. Equal ones stay as they were.'
+      }
+    >
       {sort.map((key, index) => {
         const replace = (by: SortKey | null): void => onChange({ sort: replaced(sort, index, by) });
         return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { Select } from '../../../components/ui/Select';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { startTotals } from '../../../services/shaping/starters';
+import { withMonths, withTotalsBy } from '../../../services/shaping/starters';
 import { GROUP_ORDER_NAMES, GROUP_ORDERS, type Totals } from '../../../services/shaping/totals';
 import { capitalised } from '../../../services/text/phrases';
 import type { StepsProps } from '../useDraft';
@@ -11,7 +11,7 @@ import { Part, Step } from './Part';
 export function TotalsPart(editor: StepsProps): ReactElement {
   const {
     source,
-    steps: { totals },
+    steps: { totals, cleaning },
     onChange,
   } = editor;
   if (!totals) {
@@ -22,7 +22,7 @@ export function TotalsPart(editor: StepsProps): ReactElement {
           icon="add"
           look="tonal"
           size="small"
-          onPress={() => onChange({ totals: startTotals(source) })}
+          onPress={() => onChange(withTotalsBy(editor.steps, source))}
         />
       </Part>
     );
@@ -36,14 +36,14 @@ export function TotalsPart(editor: StepsProps): ReactElement {
         columnLabel="Group by"
         col={totals.by}
         advised={[totals.by, totals.of]}
-        onColumn={(by) => change({ by })}
+        onColumn={(by) => onChange(withTotalsBy(editor.steps, source, by))}
         onRemove={() => onChange({ totals: null })}
       >
         <SwitchRow
           label="Group by month"
           hint="For a column of dates."
           on={totals.byMonth}
-          onChange={(byMonth) => change({ byMonth })}
+          onChange={(on) => (on ? onChange(withMonths(totals, cleaning, source)) : change({ byMonth: false }))}
         />
         <Select
           label="Add up"
