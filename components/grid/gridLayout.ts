@@ -26,6 +26,7 @@ export interface GridLayout {
 const NARROWEST = 64;
 const WIDEST = 260;
 const WIDEST_HEADING = 180;
+const MOST_STRETCH = 2;
 const SAMPLE_ROWS = 8;
 
 /** About how wide the text is at the cell's font size. Measuring it would take a layout pass. */
@@ -69,11 +70,13 @@ export function layOutGrid(table: Table, shown: readonly number[], { viewport, f
     // A pinned column must leave room for the others.
     return pinned && index === 0 ? Math.min(width, viewport * 0.4) : width;
   });
-  const stretch = Math.max(1, (viewport - numberWidth) / wanted.reduce((sum, width) => sum + width, 0));
+  const toFill = (viewport - numberWidth) / wanted.reduce((sum, width) => sum + width, 0);
+  const stretch = Math.min(Math.max(toFill, 1), MOST_STRETCH);
+  const sample = sampleOf(table.rows, GRID_ROWS);
   let right = numberWidth;
   const columns = wanted.map((each, index): GridColumn => {
     const width = Math.floor(each * stretch);
-    const filled = columnCells(rows, index).filter((cell) => cell !== '');
+    const filled = columnCells(sample, index).filter((cell) => cell !== '');
     right += width;
     return { index, left: right - width, width, numeric: isNumeric(columnKind(sampleOf(filled, SAMPLE_ROWS))) };
   });
@@ -91,7 +94,7 @@ export function columnWindow({ columns }: GridLayout, from: number, to: number):
 /** The smallest scroll offset at which a column shows in full. */
 export function offsetToReveal({ columns }: GridLayout, column: number, viewport: number): number {
   const { left, width } = columns[column];
-  return Math.max(0, Math.min(left, left + width - viewport));
+  return Math.max(0, Math.min(left, left + width + CELL_PADDING - viewport));
 }
 
 export function gridFooter(shown: number, found: number, searching: boolean): string {
