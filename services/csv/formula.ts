@@ -1,8 +1,10 @@
 import { isPlainDecimal } from '../decimal/grammar';
 import type { Row } from '../table/table';
 
-/** By character code, whether a spreadsheet may take a cell that starts so for a formula. */
-const STARTS_FORMULA = Array.from({ length: 128 }, (_, code) => '=+-@\t\r'.includes(String.fromCharCode(code)));
+/** A spreadsheet may take a cell that starts with one of these for a formula. */
+export const FORMULA_STARTS = ['-', '=', '+', '@', '\t', '\r'];
+
+const STARTS_FORMULA = Array.from({ length: 128 }, (_, code) => FORMULA_STARTS.includes(String.fromCharCode(code)));
 
 /**
  * Puts an apostrophe before each cell that a spreadsheet could run. A plain negative number, with

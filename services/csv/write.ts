@@ -1,6 +1,6 @@
 import type { Row, Table } from '../table/table';
 import type { Delimiter } from './delimiter';
-import { protectRow } from './formula';
+import { FORMULA_STARTS, protectRow } from './formula';
 
 export interface WriteOptions {
   delimiter: Delimiter;
@@ -9,28 +9,33 @@ export interface WriteOptions {
   bom: boolean;
 }
 
-export function writeCsv(table: Table, { delimiter, protectFormulas, bom }: WriteOptions): string {
-  const typed = [table.headers].concat(table.rows);
-  const rows = protectFormulas ? typed.map(protectRow) : typed;
+function holdsAny(text: string, marks: readonly string[]): boolean {
+  for (let index = 0; index < marks.length; index++) if (text.indexOf(marks[index]) >= 0) return true;
+  return false;
+}
 
-  // Searching the whole table, then a whole row, is far quicker than searching each cell.
+export function writeCsv(table: Table, { delimiter, protectFormulas, bom }: WriteOptions): string {
+  const rows = [table.headers].concat(table.rows);
+
+  // Searching the whole table, then a whole row, is far quicker than looking at each cell.
   const contents = rows.map((row) => row.join(''));
-  const content = contents.join('');
-  const marks = [delimiter, '"', '\n', '\r'].filter((mark) => content.includes(mark));
-  const needsQuotes = new RegExp(`[${marks.join('')}]`);
+  const everything = contents.join('');
+  const occurs = (mark: string): boolean => everything.includes(mark);
+  const formulaStarts = protectFormulas ? FORMULA_STARTS.filter(occurs) : [];
+  const quotedMarks = [delimiter, '"', '\n', '\r'].filter(occurs);
+  const breaks = quotedMarks.filter((mark) => mark !== '"');
 
   function writeCell(cell: string): string {
-    if (!needsQuotes.test(cell)) return cell;
-    return '"' + (cell.includes('"') ? cell.replaceAll('"', '""') : cell) + '"';
+    if (cell.indexOf('"') >= 0) return '"' + cell.replaceAll('"', '""') + '"';
+    return holdsAny(cell, breaks) ? '"' + cell + '"' : cell;
   }
 
   function writeRow(row: Row, index: number): string {
+    const content = contents[index];
     // A bare blank line would be lost when the file is read back.
-    if (row.length === 1 && row[0] === '') return '""';
-    for (const mark of marks) {
-      if (contents[index].includes(mark)) return row.map(writeCell).join(delimiter);
-    }
-    return row.join(delimiter);
+    if (content === '' && row.length === 1) return '""';
+    const cells = holdsAny(content, formulaStarts) ? protectRow(row) : row;
+    return (holdsAny(content, quotedMarks) ? cells.map(writeCell) : cells).join(delimiter);
   }
 
   return (bom ? '\ufeff' : '') + rows.map(writeRow).concat('').join('\r\n');

@@ -9,7 +9,8 @@ export const MODES = ['text', 'decimal'] as const;
 /** How cells are read for a filter, a sort or statistics. */
 export type Mode = (typeof MODES)[number];
 
-const PLAIN: Record<Separator, RegExp> = { '.': /^[+-]?\d+(?:\.\d+)?$/, ',': /^[+-]?\d+(?:,\d+)?$/ };
+/** These match what is not a plain decimal, since Hermes takes twice as long over a match as over a miss. */
+const [NOT_WITH_DOT, NOT_WITH_COMMA] = SEPARATORS.map((mark) => new RegExp(`^(?![+-]?\\d+(?:[${mark}]\\d+)?$)`));
 
 export function otherSeparator(separator: Separator): Separator {
   return separator === '.' ? ',' : '.';
@@ -17,7 +18,7 @@ export function otherSeparator(separator: Separator): Separator {
 
 /** Whether the text, as it stands, is a sign, digits and an optional fraction. */
 export function isPlainDecimal(text: string, separator: Separator): boolean {
-  return PLAIN[separator].test(text);
+  return !(separator === '.' ? NOT_WITH_DOT : NOT_WITH_COMMA).test(text);
 }
 
 export function isEmptyCell(cell: string, mode: Mode): boolean {
