@@ -17,7 +17,7 @@ import type { LineFrame } from './GridLine';
 
 interface Props {
   table: Table;
-  /** The indexes of the rows on show, which decide the column widths. */
+  /** The indexes of the rows that may show, which decide the column widths. */
   shown: readonly number[];
   pinned?: boolean;
   /** A column to scroll into view. */

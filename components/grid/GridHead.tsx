@@ -51,6 +51,6 @@ export function GridHead({ frame, headers, onPress }: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
   head: { flexDirection: 'row', backgroundColor: colors.track },
   heading: { minHeight: SIZE.target, justifyContent: 'center', paddingHorizontal: CELL_PADDING },
-  name: { ...TYPE.control, color: colors.text },
+  name: { ...TYPE.control, color: colors.text, textAlign: 'left' },
   numeric: { textAlign: 'right' },
 }));

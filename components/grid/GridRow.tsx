@@ -26,11 +26,16 @@ export const GridRow = memo(function GridRow({ frame, index, cells, query, onPre
   function content(cell: string, width: number): ReactNode {
     const pieces = query === '' ? [cell] : splitAtMatches(cell, query, (width - CELL_PADDING * 2) / CHARACTER_WIDTH);
     if (pieces.length === 1) return cellExcerpt(cell, CELL_CHARACTERS);
-    return pieces.map((piece, place) => (
-      <Text key={place} style={place % 2 === 1 && styles.match}>
-        {excerpt(piece, CELL_CHARACTERS)}
-      </Text>
-    ));
+    const texts = pieces.map((piece) => excerpt(piece, CELL_CHARACTERS));
+    return texts.map((text, place) =>
+      place % 2 === 0 ? (
+        text
+      ) : (
+        <Text key={place} style={styles.match}>
+          {text}
+        </Text>
+      ),
+    );
   }
 
   const line = (
@@ -71,7 +76,8 @@ const useStyles = themedStyles((colors) => {
     },
     pressed: { backgroundColor: colors.raised },
     number: { ...TYPE.label, paddingRight: 4, color: colors.muted, textAlign: 'right' },
-    text,
+    // Right-to-left text too starts at the left, or a column that is partly in view would look empty.
+    text: { ...text, textAlign: 'left' },
     numeric: { ...text, textAlign: 'right' },
     match: { backgroundColor: colors.match, color: colors.onMatch },
   };

@@ -5,6 +5,7 @@ import { matchingColumn, searcher } from '../../services/search/search';
 import type { Table } from '../../services/table/table';
 import { themedStyles } from '../../theme/theme';
 import { SPACE } from '../../theme/tokens';
+import { LIST_SETTINGS } from '../layout/CardList';
 import { ScrollArea } from '../layout/ScrollArea';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
@@ -26,7 +27,7 @@ interface Props {
   onPressHeading?(column: number): void;
 }
 
-const STAY_AT_OFFSET = { disabled: true };
+const ROWS_IN_VIEW = 6;
 
 /** A table to read: the grid with its search, its pinned column, its row sheet and its footer. */
 export function TableBrowser({
@@ -49,7 +50,8 @@ export function TableBrowser({
   const found = useMemo(() => (wanted === '' ? all : search(wanted).map((place) => all[place])), [all, search, wanted]);
   const shown = useMemo(() => found.slice(0, GRID_ROWS), [found]);
 
-  const reveal = wanted !== '' && shown.length > 0 ? matchingColumn(table.rows[shown[0]], wanted) : column;
+  const inView = shown.slice(0, ROWS_IN_VIEW).map((index) => table.rows[index]);
+  const reveal = wanted === '' ? column : matchingColumn(inView, wanted);
 
   function searchFor(text: string | null): void {
     setQuery(text);
@@ -66,14 +68,13 @@ export function TableBrowser({
         onOverview={onOverview}
       />
       <View style={shown.length > 0 && styles.fill}>
-        <GridFrame table={table} shown={shown} pinned={pinned} reveal={reveal} onPressHeading={onPressHeading}>
+        <GridFrame table={table} shown={all} pinned={pinned} reveal={reveal} onPressHeading={onPressHeading}>
           {(frame) =>
             shown.length > 0 && (
               <FlashList
                 ref={list}
                 data={shown}
-                keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={STAY_AT_OFFSET}
+                {...LIST_SETTINGS}
                 renderItem={({ item }) => (
                   <GridRow frame={frame} index={item} cells={table.rows[item]} query={wanted} onPress={setOpenRow} />
                 )}

@@ -1,5 +1,5 @@
 import { columnKind, isNumeric, sampleOf } from '../../services/profile/kind';
-import { columnCells, type Table } from '../../services/table/table';
+import { columnCells, type Row, type Table } from '../../services/table/table';
 import { countOf, formatCount } from '../../services/text/phrases';
 
 /** Only the grid cuts a table short. Everything else uses all rows. */
@@ -49,8 +49,10 @@ function headingWidth(header: string): number {
   return Math.min(...widths, WIDEST_HEADING);
 }
 
-function longest(cells: readonly string[]): string {
-  return cells.reduce((best, cell) => (cell.length > best.length ? cell : best), '');
+function longestCell(rows: readonly Row[], column: number): string {
+  let longest = '';
+  for (const row of rows) if (row[column].length > longest.length) longest = row[column];
+  return longest;
 }
 
 interface Room {
@@ -65,7 +67,7 @@ export function layOutGrid(table: Table, shown: readonly number[], { viewport, f
   const lastNumber = Math.max(0, ...shown) + 1;
   const numberWidth = Math.ceil(Math.max(String(lastNumber).length, 2) * 8 * fontScale + 18);
   const wanted = table.headers.map((header, index) => {
-    const content = Math.max(textWidth(longest(columnCells(rows, index))), headingWidth(header));
+    const content = Math.max(textWidth(longestCell(rows, index)), headingWidth(header));
     const width = Math.max(Math.min(content, WIDEST) * fontScale + CELL_PADDING * 2, NARROWEST);
     // A pinned column must leave room for the others.
     return pinned && index === 0 ? Math.min(width, viewport * 0.4) : width;

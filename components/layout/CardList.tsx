@@ -10,8 +10,12 @@ interface Props<Item> extends Pick<
   renderCard(item: Item): ReactElement;
 }
 
-/** New records come in at the top, and must not be scrolled out of view. */
-const STAY_AT_OFFSET = { disabled: true };
+export const LIST_SETTINGS = {
+  keyboardShouldPersistTaps: 'handled',
+  // New items come in at the top, and must not be scrolled out of view.
+  maintainVisibleContentPosition: { disabled: true },
+  drawDistance: 120,
+} as const;
 
 /** A long list of cards, of which only those in view are rendered. */
 export function CardList<Item>({ renderCard, ...props }: Props<Item>): ReactElement {
@@ -19,8 +23,7 @@ export function CardList<Item>({ renderCard, ...props }: Props<Item>): ReactElem
     <View style={styles.frame}>
       <FlashList
         {...props}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        {...LIST_SETTINGS}
         contentContainerStyle={styles.content}
         renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
       />

@@ -61,7 +61,8 @@ export function ScrollArea({ fill = false, children }: Props): ReactElement {
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        contentContainerStyle={styles.content}
+        style={!fill && styles.fit}
+        contentContainerStyle={[styles.content, !fill && styles.snug]}
         onScroll={({ nativeEvent }) => {
           extent.current.offset = nativeEvent.contentOffset.y;
         }}
@@ -81,7 +82,8 @@ export function ScrollArea({ fill = false, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  fit: { flexShrink: 1 },
+  fit: { flexGrow: 0, flexShrink: 1 },
+  snug: { flexGrow: 0 },
   content: {
     flexGrow: 1,
     alignSelf: 'center',

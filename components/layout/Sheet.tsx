@@ -44,8 +44,12 @@ export function Sheet({ title, onClose, scrolls = true, actions, children }: Pro
   }
 
   const swipe = Gesture.Pan()
-    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => {
+      'worklet';
+      drop.set(Math.max(0, translationY));
+    })
     .onEnd(({ translationY, velocityY }) => {
+      'worklet';
       if (translationY > DISMISS.distance || velocityY > DISMISS.velocity) dismiss();
       else drop.set(withTiming(0, { duration: MOTION.quick }));
     });

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useColors } from '../../theme/theme';
 import { RADIUS, SIZE, SPACE } from '../../theme/tokens';
+import { InButtonRow } from '../layout/ButtonRow';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -34,6 +35,7 @@ export function Button({
   disabled = false,
 }: Props): ReactElement {
   const colors = useColors();
+  const inRow = useContext(InButtonRow);
   const { ground, ink } = LOOKS[disabled ? 'disabled' : look];
   const compact = size === 'small' || size === 'stacked';
   return (
@@ -41,7 +43,7 @@ export function Button({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, styles[size], { backgroundColor: colors[ground] }]}
+      style={[styles.button, styles[size], inRow && styles.sharing, { backgroundColor: colors[ground] }]}
     >
       {icon && <Icon name={icon} size={compact ? 18 : 20} color={ink} />}
       <AppText
@@ -57,8 +59,8 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
+  sharing: { flexGrow: 1 },
   button: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

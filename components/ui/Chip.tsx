@@ -44,7 +44,7 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   target: { maxWidth: '100%', paddingVertical: 2 },
   chip: {
-    flexGrow: 1,
+    minHeight: 40,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

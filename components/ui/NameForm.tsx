@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { ButtonRow } from '../layout/ButtonRow';
 import { Button } from './Button';
 import { Field } from './Field';
 import { FailureNotice } from './Notice';
@@ -33,9 +32,7 @@ export function NameForm({ label, initial, onSave }: Props): ReactElement {
         onSubmitEditing={save}
       />
       <FailureNotice failure={failure} />
-      <ButtonRow>
-        <Button label="Save" size="main" disabled={busy || name === ''} onPress={save} />
-      </ButtonRow>
+      <Button label="Save" size="main" disabled={busy || name === ''} onPress={save} />
     </>
   );
 }

@@ -65,7 +65,7 @@ const useStyles = themedStyles((colors) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: 22, backgroundColor: colors.track },
   segment: { flexGrow: 1, maxWidth: '100%', padding: 2 },
   pill: {
-    flexGrow: 1,
+    minHeight: 40,
     justifyContent: 'center',
     paddingHorizontal: SPACE.sm,
     borderRadius: 20,

@@ -1,7 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useMemo, useState, type ReactElement } from 'react';
-import { ButtonRow } from '../../components/layout/ButtonRow';
 import { Screen } from '../../components/layout/Screen';
 import { DeadEnd } from '../../components/records/Unavailable';
 import { Button } from '../../components/ui/Button';
@@ -106,15 +105,13 @@ function Reviewing({ imported }: { imported: Handoffs['review'] }): ReactElement
       </Card>
       {!fault && <SectionTitle title="As it will be saved" />}
       {!fault && <FirstRows ragged={table} />}
-      <ButtonRow>
-        <Button
-          label="Reading options"
-          icon="options-outline"
-          look="tonal"
-          size="small"
-          onPress={() => setChoosingLines(true)}
-        />
-      </ButtonRow>
+      <Button
+        label="Reading options"
+        icon="options-outline"
+        look="tonal"
+        size="small"
+        onPress={() => setChoosingLines(true)}
+      />
       {choosingLines && (
         <ReadingSheet
           document={document}

@@ -15,7 +15,7 @@ test.each([
 });
 
 test('the first matching column can be brought into view', () => {
-  expect(matchingColumn(rows[2], 'café')).toBe(1);
+  expect(matchingColumn(rows.slice(1), 'café')).toBe(1);
 });
 
 test('a cell is cut at each match, as typed', () => {

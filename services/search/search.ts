@@ -1,4 +1,4 @@
-import type { Row } from '../table/table';
+import { columnCells, type Row } from '../table/table';
 import { foldCase } from '../text/foldCase';
 import { startOf } from '../text/visible';
 
@@ -22,8 +22,12 @@ export function searcher(rows: readonly Row[]): (query: string) => number[] {
   };
 }
 
-export function matchingColumn(row: Row, query: string): number | undefined {
-  return [...row.keys()].find((column) => fold(row[column]).includes(fold(query)));
+/** The leftmost column in which any of the rows has a match. */
+export function matchingColumn(rows: readonly Row[], query: string): number | undefined {
+  const wanted = fold(query);
+  return [...(rows[0] ?? []).keys()].find((column) =>
+    fold(columnCells(rows, column).join(BETWEEN_CELLS)).includes(wanted),
+  );
 }
 
 const LEAD_IN = 8;

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ButtonRow } from '../../../components/layout/ButtonRow';
 import { Button } from '../../../components/ui/Button';
 import { Field } from '../../../components/ui/Field';
 import { FailureNotice } from '../../../components/ui/Notice';
@@ -55,15 +54,13 @@ export function PasteInput({ text, onChange }: { text: string; onChange(text: st
       />
       <FailureNotice failure={failure} />
       {text === '' && (
-        <ButtonRow>
-          <Button
-            label="Paste from clipboard"
-            icon="clipboard-outline"
-            look="tonal"
-            size="small"
-            onPress={() => run(paste)}
-          />
-        </ButtonRow>
+        <Button
+          label="Paste from clipboard"
+          icon="clipboard-outline"
+          look="tonal"
+          size="small"
+          onPress={() => run(paste)}
+        />
       )}
     </>
   );

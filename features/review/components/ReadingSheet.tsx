@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { LIST_SETTINGS } from '../../../components/layout/CardList';
 import { ScrollArea } from '../../../components/layout/ScrollArea';
 import { Sheet } from '../../../components/layout/Sheet';
 import { AppText } from '../../../components/ui/AppText';
@@ -42,6 +43,7 @@ function LinePicker({
   const lines = document.content(options.trimValues);
   return (
     <FlashList
+      {...LIST_SETTINGS}
       data={lines}
       initialScrollIndex={mark === 'lastDataLine' && lines.length > 12 ? lines.length - 1 : undefined}
       renderItem={({ item }) => {

@@ -53,10 +53,12 @@ export const ColumnRow = memo(function ColumnRow({
     () =>
       Gesture.Pan()
         .activeOffsetY([-4, 4])
-        .onBegin(({ absoluteY }) =>
-          grip.set({ fingerToTop: order.get().indexOf(id) * rowHeight - absoluteY, dragged: false }),
-        )
+        .onBegin(({ absoluteY }) => {
+          'worklet';
+          grip.set({ fingerToTop: order.get().indexOf(id) * rowHeight - absoluteY, dragged: false });
+        })
         .onStart(({ absoluteY }) => {
+          'worklet';
           grip.set({ fingerToTop: grip.get().fingerToTop, dragged: true });
           finger.set(absoluteY);
           top.set(absoluteY + grip.get().fingerToTop);
@@ -65,10 +67,12 @@ export const ColumnRow = memo(function ColumnRow({
           scheduleOnRN(onLift);
         })
         .onUpdate(({ absoluteY }) => {
+          'worklet';
           finger.set(absoluteY);
           top.set(absoluteY + grip.get().fingerToTop);
         })
         .onEnd(() => {
+          'worklet';
           held.set(null);
           scheduleOnRN(onDrop, id, Math.round((top.get() + scrolled.get()) / rowHeight));
         }),
@@ -129,7 +133,7 @@ export const ColumnRow = memo(function ColumnRow({
             {error === null ? (
               <AppText kind="label" color="muted" numberOfLines={1}>
                 {outName === heading
-                  ? `Column ${id + 1}, ends in ${excerpt(heading.slice(-FITS_FIELD / 2), FITS_FIELD)}`
+                  ? `Column ${id + 1}: …${excerpt(heading.slice(-FITS_FIELD / 2), FITS_FIELD)}`
                   : `Was ${name}`}
               </AppText>
             ) : (

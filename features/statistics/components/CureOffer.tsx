@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Tiles } from '../../../components/figures/Tiles';
-import { ButtonRow } from '../../../components/layout/ButtonRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -50,12 +49,10 @@ export function CureOffer({
           ]}
         />
       )}
-      <ButtonRow>
-        <Button
-          label={cureLabel(cure, separator)}
-          onPress={() => onChange(cure === 'clean' ? { clean: true } : { separator: otherSeparator(separator) })}
-        />
-      </ButtonRow>
+      <Button
+        label={cureLabel(cure, separator)}
+        onPress={() => onChange(cure === 'clean' ? { clean: true } : { separator: otherSeparator(separator) })}
+      />
     </Card>
   );
 }
