@@ -9,7 +9,7 @@ export function tableOf(heading, ...lines) {
   return { headers: heading.split('|'), rows: lines.map((line) => line.split('|')) };
 }
 
-export const SHOPPING = tableOf('shop|amount', 'Bakery|3.20', 'Garage|45', 'Kiosk|1.80');
+const SHOPPING = tableOf('shop|amount', 'Bakery|3.20', 'Garage|45', 'Kiosk|1.80');
 
 export function sourceOf(table = SHOPPING, fields = {}) {
   const rawText = [table.headers, ...table.rows].map((row) => row.join(';')).join('\n');

@@ -1,7 +1,6 @@
 import { protectionEffect } from '../../services/export/protection';
 import type { SeparatorQuestion } from '../../services/profile/separator';
-import { adviseOn, type Advice } from '../../services/shaping/advice';
-import { planError } from '../../services/shaping/check';
+import { adviseOnResult, type Advice } from '../../services/shaping/advice';
 import { withCleanNumbers } from '../../services/shaping/clean';
 import type { Plan } from '../../services/shaping/plan';
 import { runPlan, type Shaped } from '../../services/shaping/run';
@@ -20,11 +19,7 @@ export function resultView(source: Table, draft: Plan): Result | { question: Sep
   const { plan } = settled;
   const shaped = runPlan(source, plan);
   if ('refusal' in shaped) return shaped;
-  // A cure that needs a further choice is offered in Shaping, where the choice can be made.
-  const advice = adviseOn(source, plan).map((each) =>
-    each.cure && planError({ ...plan, ...each.cure.change }) ? { ...each, cure: null } : each,
-  );
-  return { ...shaped, plan, advice };
+  return { ...shaped, plan, advice: adviseOnResult(source, plan) };
 }
 
 /**

@@ -17,7 +17,7 @@ import { useHandOver } from '../../context/handoff';
 import { useLibraryActions } from '../../context/library';
 import { useNavigate } from '../../hooks/useNavigate';
 import { MODES } from '../../services/decimal/grammar';
-import { adviseOn } from '../../services/shaping/advice';
+import { adviseOnResult } from '../../services/shaping/advice';
 import { selectRows, type Selection } from '../../services/statistics/selection';
 import { capitalised } from '../../services/text/phrases';
 import { excerpt } from '../../services/text/visible';
@@ -40,7 +40,7 @@ function Statistics({ source, draft, table, label }: Subject): ReactElement {
   const { save } = useLibraryActions();
   const [choices, setChoices] = useState(() => choicesFor(firstColumn(table, asked)));
   const [naming, setNaming] = useState(false);
-  const advice = useMemo(() => (plan ? adviseOn(source, plan) : []), [source, plan]);
+  const advice = useMemo(() => (plan ? adviseOnResult(source, plan) : []), [source, plan]);
   const { mode, separator, question, outcome } = useMemo(
     () =>
       statisticsView(
@@ -93,7 +93,7 @@ function Statistics({ source, draft, table, label }: Subject): ReactElement {
           <SeparatorChoice
             question={question}
             chosen={separator}
-            hint={separator ? undefined : 'No value has decimals, so either gives the same figures.'}
+            hint={separator ? undefined : 'Either gives the same figures for this column.'}
             onChoose={(chosen) => change({ separator: chosen })}
           />
         )}

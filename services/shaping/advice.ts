@@ -1,5 +1,6 @@
 import { currencyNote } from '../profile/currencies';
 import type { Table } from '../table/table';
+import { planError } from './check';
 import { dateAdvice } from './dateAdvice';
 import { numberAdvice } from './numberAdvice';
 import { numberColumns, type Plan } from './plan';
@@ -39,4 +40,11 @@ export function adviseOn(source: Table, plan: Plan): Advice[] {
     ...possibleDateColumns(plan).flatMap((col) => dateAdvice(source, plan, col) ?? []),
     ...currencyAdvice(source, plan),
   ];
+}
+
+/** The advice to show with a result. A cure that needs a further choice is left to Shaping, where it can be made. */
+export function adviseOnResult(source: Table, plan: Plan): Advice[] {
+  return adviseOn(source, plan).map((each) =>
+    each.cure && planError({ ...plan, ...each.cure.change }) ? { ...each, cure: null } : each,
+  );
 }

@@ -32,3 +32,8 @@ test('columns that disagree raise a question', () => {
 test('the user’s choice stands', () => {
   expect(settlePlan(SOURCE, { ...sortedBy(1, 3), decimalSep: '.' }).plan.decimalSep).toBe('.');
 });
+
+test('a typed 1.000 on whole numbers raises the question too', () => {
+  const filter = { match: 'all', conditions: [condition(0, 'gt', '1.000', 'decimal')] };
+  expect(settlePlan(SOURCE, { ...sortedBy(), filter }).question.message).toMatch('"1.000" can be read in two ways');
+});

@@ -1,6 +1,7 @@
 import { separatorEvidence, type SeparatorQuestion } from '../profile/separator';
 import { columnCells, type Table } from '../table/table';
 import { quoted } from '../text/phrases';
+import { takesValue } from './filter';
 import { numberColumns, type Plan } from './plan';
 
 export interface PlanQuestion extends SeparatorQuestion {
@@ -24,9 +25,9 @@ export function settlePlan(source: Table, plan: Plan): { plan: Plan } | { questi
     if (evidence.kind === 'proven') proofs.push(evidence.example);
   }
 
-  const overall = separatorEvidence(proofs);
-  if ('question' in overall) return { question: { ...overall.question, col: numberColumns(plan)[0] } };
-  if (overall.kind === 'proven') return { plan: { ...plan, decimalSep: overall.separator } };
-  const typedDot = plan.filter.conditions.some(({ mode, value }) => mode === 'decimal' && value.includes('.'));
-  return { plan: typedDot ? { ...plan, decimalSep: '.' } : plan };
+  // Where the columns hold only whole numbers, the numbers typed into the filter decide.
+  const typed = plan.filter.conditions.filter(({ mode, op }) => mode === 'decimal' && takesValue(op));
+  const overall = separatorEvidence(proofs.length > 0 ? proofs : typed.map(({ value }) => value));
+  if ('question' in overall) return { question: { ...overall.question, col: typed[0]?.col ?? numberColumns(plan)[0] } };
+  return { plan: overall.kind === 'proven' ? { ...plan, decimalSep: overall.separator } : plan };
 }

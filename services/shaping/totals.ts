@@ -26,7 +26,7 @@ export interface Totals {
   readonly order: GroupOrder;
 }
 
-export const NOT_A_DATE = 'Not a date';
+const NOT_A_DATE = 'Not a date';
 
 /** Where the figures stand in a table of totals. */
 const COUNT_COLUMN = 1;

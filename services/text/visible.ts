@@ -26,7 +26,7 @@ export function excerpt(text: string, length: number): string {
 }
 
 /** Draws spaces at either edge as dots. */
-export function markEdges(text: string): string {
+function markEdges(text: string): string {
   let start = 0;
   let end = text.length;
   while (start < end && text[start] === ' ') start++;
@@ -41,7 +41,7 @@ export function cellExcerpt(text: string, length: number): string {
 }
 
 /** A text over several lines: line breaks stay, and other control characters become signs. */
-export function visibleBlock(text: string): string {
+function visibleBlock(text: string): string {
   return text.replace(HIDDEN, (mark) => (LINE_BREAK.test(mark) ? '\n' : picture(mark)));
 }
 
