@@ -88,7 +88,7 @@ export function GridFrame({ table, shown, pinned = false, reveal, onPressHeading
       {/* Veils the edge, so that a number that is cut off there does not pass for a shorter one. */}
       {step * STEP + viewport < layout.width && (
         <View style={styles.more}>
-          <Icon name="chevron-forward" size={14} />
+          <Icon name="chevron-forward" size={11} />
         </View>
       )}
     </>

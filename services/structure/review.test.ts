@@ -176,3 +176,12 @@ test('the dated balance rows of a statement are both questioned', () => {
   const { suggestions } = reviewDocument(openDocument(text, ','), {}, NO_REPAIRS);
   expect(answerAll(suggestions, 'yes')).toEqual({ skipLines: [2], lastDataLine: 5 });
 });
+
+test.each([
+  ['A,4312\nB,7251\nC,988\nD,1204\nWorld,13755', { lastDataLine: 5 }],
+  ['A,4312\nB,7251\nC,988\nD,1204\nE,13756', {}],
+  ['A,100\nB,200\nC,300\nD,400\nE,1000', {}],
+])('a last row under a name of its own is a total only where chance cannot explain its sum: %j', (rows, answers) => {
+  const { suggestions } = reviewDocument(openDocument(`land,people\n${rows}`, ','), {}, NO_REPAIRS);
+  expect(answerAll(suggestions, 'yes')).toEqual(answers);
+});

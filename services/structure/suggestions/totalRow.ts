@@ -65,7 +65,22 @@ function lacksIdentity({ cells, shape }: Candidate, column: number): boolean {
   );
 }
 
-/** Without a known label, a total holds the exact sum and has either no words or words out of place. */
+const FEWEST_PARTS = 4;
+const FEWEST_DIGITS = 4;
+
+/** In a row whose figures are mostly longer than those above, as sums are: those too exact to add up by chance. */
+function tellingFigures({ cells, figures, others }: Candidate): number[] {
+  const sample = sampleOf(others, SAMPLE_ROWS);
+  const sizeAt = (row: Row, column: number): number => cellAt(row, column).replace('-', '').length;
+  const tried = sampleOf(figures, COLUMNS_TRIED);
+  const long = tried.filter(
+    (column) => sample.filter((row) => sizeAt(row, column) < sizeAt(cells, column)).length * 2 > sample.length,
+  );
+  if (others.length < FEWEST_PARTS || long.length * 2 < tried.length) return [];
+  return long.filter((column) => cells[column].replace(/[^1-9]/g, '').length >= FEWEST_DIGITS);
+}
+
+/** Without a known label, a total holds the exact sum and has no words, words out of place, or a telling figure. */
 function isUnlabelledTotal(candidate: Candidate): boolean {
   const { cells, kinds, shape } = candidate;
   const firstNumber = kinds.findIndex(isNumeric);
@@ -73,7 +88,8 @@ function isUnlabelledTotal(candidate: Candidate): boolean {
     (column) => column < firstNumber && kinds[column] === 'text' && !standsForValue(cellAt(cells, column)),
   );
   const isBare = !kinds.includes('text') && lacksIdentity(candidate, firstNumber);
-  return (hasForeignLabel || isBare) && !isDated(candidate) && holds(isExactSum, candidate);
+  const figures = hasForeignLabel || isBare ? candidate.figures : tellingFigures(candidate);
+  return !isDated(candidate) && holds(isExactSum, { ...candidate, figures });
 }
 
 /** What a total may sum up. Below rows with labels like its own: all rows, the other rows, or the last group. */
