@@ -52,3 +52,15 @@ test('a day-first bound on ISO dates is pointed out', () => {
     { weight: 'flaw', message: expect.stringMatching('"01/02/2026" must be typed') },
   ]);
 });
+
+test.each(['pending', '14/03/2026'])('such a bound is pointed out also where one cell is %j', (odd) => {
+  const since = { match: 'all', conditions: [condition(0, 'ge', '01/02/2026')] };
+  expect(advise(['2026-03-13', '2025-12-15', odd], { filter: since })).toContainEqual(
+    expect.objectContaining({ weight: 'flaw', message: expect.stringMatching('"01/02/2026" must be typed') }),
+  );
+});
+
+test('a day-first bound on day-first dates gets only the offer to rewrite them', () => {
+  const since = { match: 'all', conditions: [condition(0, 'ge', '01/02/2026')] };
+  expect(advise(['13/03/2026', '15/12/2025'], { filter: since })).toMatchObject([{ cure: { label: 'Rewrite dates' } }]);
+});

@@ -37,7 +37,7 @@ function currencyAdvice(source: Table, plan: Plan): Advice[] {
 export function adviseOn(source: Table, plan: Plan): Advice[] {
   return [
     ...numberColumns(plan).flatMap((col) => numberAdvice(source, plan, col)),
-    ...possibleDateColumns(plan).flatMap((col) => dateAdvice(source, plan, col) ?? []),
+    ...possibleDateColumns(plan).flatMap((col) => dateAdvice(source, plan, col)),
     ...currencyAdvice(source, plan),
   ];
 }
