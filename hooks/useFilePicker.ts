@@ -4,13 +4,13 @@ import { explained } from '../services/device/failure';
 import { useAction, type Action } from './useAction';
 
 /** Opens the system's picker and loads the chosen file. A cancelled pick does nothing. */
-export function useFilePicker(onFile: (file: LoadedFile) => void): Omit<Action, 'run'> & { pick(): void } {
+export function useFilePicker(onFile: (file: LoadedFile) => void): Pick<Action, 'failure'> & { pick(): void } {
   const { picker } = useDevice();
-  const { run, busy, failure } = useAction(0);
+  const { run, failure } = useAction(0);
   const pick = (): void =>
     run(async () => {
       const file = await explained(picker.pick(), 'Could not open the file picker. Try again.');
       if (file) onFile(await loadFile(file));
     });
-  return { pick, busy, failure };
+  return { pick, failure };
 }

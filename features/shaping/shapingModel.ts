@@ -50,6 +50,8 @@ export interface StepsView {
   separator: Separator | null;
   /** Stays after it is answered, so that the answer can be changed with its meaning in view. */
   question: PlanQuestion | null;
+  /** Whether the question still waits for its answer. */
+  asking: boolean;
   advice: Advice[];
 }
 
@@ -57,8 +59,9 @@ export function stepsView(source: Table, steps: Steps): StepsView {
   const unaided = settlePlan(source, { ...steps, columns: [], decimalSep: null });
   const question = 'question' in unaided ? unaided.question : null;
   const separator = steps.decimalSep ?? ('plan' in unaided ? unaided.plan.decimalSep : null);
-  const advice = question && !separator ? [] : adviseOn(source, { ...steps, columns: [], decimalSep: separator });
-  return { separator, question, advice };
+  const asking = question !== null && separator === null;
+  const advice = asking ? [] : adviseOn(source, { ...steps, columns: [], decimalSep: separator });
+  return { separator, question, asking, advice };
 }
 
 /** How many rows the plan keeps. Sorting, naming and totals change no count, so they are not run. */

@@ -54,7 +54,7 @@ export function useDraft(source: Table, start: Plan): Draft {
     columns,
     setColumns,
     plan,
-    blocker: view.question && !view.separator ? 'Choose the decimal separator.' : planError(plan),
+    blocker: view.asking ? 'Choose the decimal separator.' : planError(plan),
     kept,
     unsaved: snapshot !== saved,
     markSaved: () => setSaved(snapshot),

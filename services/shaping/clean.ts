@@ -29,12 +29,16 @@ export function cleanFilter(filter: Filter, steps: readonly CleaningStep[]): Fil
   return { ...filter, conditions };
 }
 
-/** The steps with "Clean numbers" on each of the columns. A column has one cleaning step at most. */
+/** A column has one cleaning step at most, so an added step replaces any that its column had. */
+export function withCleaning(steps: readonly CleaningStep[], added: readonly CleaningStep[]): CleaningStep[] {
+  return [...steps.filter((step) => added.every(({ col }) => col !== step.col)), ...added];
+}
+
 export function withCleanNumbers(steps: readonly CleaningStep[], columns: readonly number[]): CleaningStep[] {
-  return [
-    ...steps.filter((step) => !columns.includes(step.col)),
-    ...columns.map((col): CleaningStep => ({ kind: 'numbers', col })),
-  ];
+  return withCleaning(
+    steps,
+    columns.map((col) => ({ kind: 'numbers', col })),
+  );
 }
 
 export function describeCleaning(step: CleaningStep, headers: Row): string {

@@ -4,7 +4,7 @@ import { columnKind, sampleOf } from '../profile/kind';
 import { columnCells, type Table } from '../table/table';
 import { countOf, quoted } from '../text/phrases';
 import type { Advice } from './advice';
-import { cleanFilter } from './clean';
+import { cleanFilter, withCleaning } from './clean';
 import type { Plan } from './plan';
 
 const SAMPLE_SIZE = 20;
@@ -37,7 +37,7 @@ function valueAdvice(source: Table, { cleaning, filter }: Plan, column: DateColu
   const found = `${quoted(source.headers[col])} has ${countOf(others.length, 'value')} not in the form YYYY-MM-DD, such as ${quoted(others[0])}.`;
   const rewrite = (label: string, order: DateOrder | null): Advice['cure'] => ({
     label,
-    change: { cleaning: [...cleaning.filter((each) => each.col !== col), { kind: 'dates', col, order }] },
+    change: { cleaning: withCleaning(cleaning, [{ kind: 'dates', col, order }]) },
   });
   const proven = holdDates ? provenDateOrder(typed) : null;
   if (rewritten && proven) {

@@ -40,16 +40,17 @@ export function freeColumns({ headers }: Table, steps: readonly { col: number }[
   return [...headers.keys()].filter((col) => steps.every((step) => step.col !== col));
 }
 
-export function likelyCleaning(table: Table, kind: CleaningStep['kind'], free: readonly number[]): CleaningStep {
-  const likely =
-    kind === 'numbers'
-      ? likelyAmountColumn(table, free)
-      : free.find((col) => columnKind(columnCells(table.rows, col)) === 'date');
-  return startCleaning(table, kind, likely ?? free[0]);
+function firstOfKind(
+  { headers, rows }: Table,
+  kind: Kind,
+  among: readonly number[] = [...headers.keys()],
+): number | undefined {
+  return among.find((col) => columnKind(columnCells(rows, col)) === kind);
 }
 
-function firstOfKind({ headers, rows }: Table, kind: Kind): number | undefined {
-  return [...headers.keys()].find((col) => columnKind(columnCells(rows, col)) === kind);
+export function likelyCleaning(table: Table, kind: CleaningStep['kind'], free: readonly number[]): CleaningStep {
+  const likely = kind === 'numbers' ? likelyAmountColumn(table, free) : firstOfKind(table, 'date', free);
+  return startCleaning(table, kind, likely ?? free[0]);
 }
 
 type Totalling = Pick<Plan, 'totals' | 'cleaning'>;
@@ -72,7 +73,6 @@ export function withTotalsBy(
 
 /** Turns grouping by month on, and moves it to a column of dates if it is on none. */
 export function withMonths(totals: Totals, cleaning: Plan['cleaning'], table: Table): Totalling {
-  const onDates = columnKind(columnCells(table.rows, totals.by)) === 'date';
-  const by = onDates ? totals.by : (firstOfKind(table, 'date') ?? totals.by);
+  const by = firstOfKind(table, 'date', [totals.by, ...table.headers.keys()]) ?? totals.by;
   return { ...withTotalsBy({ totals, cleaning }, table, by), totals: { ...totals, by, byMonth: true } };
 }

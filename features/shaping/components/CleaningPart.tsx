@@ -25,7 +25,7 @@ function Cleaning({ editor, index }: { editor: StepsProps; index: number }): Rea
   } = editor;
   const step = cleaning[index];
   const replace = (by: CleaningStep | null): void => onChange({ cleaning: replaced(cleaning, index, by) });
-  const ready = step.kind === 'dates' ? step.order !== null : !view.question || view.separator !== null;
+  const ready = step.kind === 'dates' ? step.order !== null : !view.asking;
   return (
     <Step
       editor={editor}

@@ -13,7 +13,7 @@ import type { StepsProps } from '../useDraft';
 
 interface PartProps {
   title: string;
-  /** Says what the part is for, while it has no steps. */
+  /** Says what the part is for. */
   hint?: string | false;
   tool?: ReactNode;
   children: ReactNode;
@@ -75,7 +75,7 @@ export function Step({
         <IconButton icon="trash-outline" label={`Remove ${name}`} onPress={onRemove} />
       </View>
       {children}
-      {view.question && view.separator === null && advised.includes(view.question.col) && (
+      {view.asking && view.question && advised.includes(view.question.col) && (
         <SeparatorChoice question={view.question} chosen={null} onChoose={(decimalSep) => onChange({ decimalSep })} />
       )}
       <AdviceNotices advice={view.advice.filter((advice) => advised.includes(advice.col))} onChange={onChange} />

@@ -3,9 +3,9 @@ import { Card } from '../../../components/ui/Card';
 import { SeparatorChoice } from '../../../components/ui/SeparatorChoice';
 import type { StepsProps } from '../useDraft';
 
-export function SeparatorPart({ view: { question, separator }, onChange }: StepsProps): ReactElement | null {
+export function SeparatorPart({ view: { question, asking, separator }, onChange }: StepsProps): ReactElement | null {
   // An open question stands under the step that raises it.
-  if (question && separator === null) return null;
+  if (asking) return null;
   return (
     <Card>
       <SeparatorChoice
