@@ -26,7 +26,12 @@ export function GridHead({ frame, headers, onPress }: Props): ReactElement {
       </Text>
     );
     return onPress ? (
-      <Tappable key={index} accessibilityHint="Statistics, sort or filter" onPress={() => onPress(index)} style={style}>
+      <Tappable
+        key={index}
+        accessibilityHint="Statistics, sort, filter or totals"
+        onPress={() => onPress(index)}
+        style={style}
+      >
         {name}
       </Tappable>
     ) : (

@@ -83,7 +83,7 @@ export function CleaningPart(editor: StepsProps): ReactElement {
       )}
       <SwitchRow
         label="Remove duplicate rows"
-        hint="Judged on the included columns. The first is kept."
+        hint="Judged on the output columns. The first is kept."
         on={dedupe}
         onChange={(on) => onChange({ dedupe: on })}
       />
